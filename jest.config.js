@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'd3-[^/]*',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
+  testTimeout: 60000,
+  transform: { '^.+\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  collectCoverageFrom: [
+    'App.tsx',
+    'src/**/*.{ts,tsx}',
+    '!**/__tests__/**',
+    '!src/{theme,navigation}/**',
+    '!src/native/specs/**',
+  ],
+  coverageReporters: ['text-summary', 'json-summary'],
+  coverageThreshold: { global: { lines: 80, statements: 80, functions: 70, branches: 70 } },
+};

@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10000 });
+fc.configureGlobal({ seed: 20270110 });
