@@ -1,0 +1,7 @@
+import type { AppThunk, StartListening } from '../types';
+
+export function loadPurchaseRecords(): AppThunk {
+  return async () => {};
+}
+
+export function registerBillingListeners(_startListening: StartListening): void {}
