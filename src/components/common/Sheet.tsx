@@ -1,0 +1,102 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/layout';
+import { AppText } from './AppText';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  /** Scrolls when the window is short. */
+  children?: ReactNode;
+  /** Stacked buttons that stay visible below the content. */
+  actions?: ReactNode;
+  /** False blocks the swipe, the backdrop and the back button. */
+  isDismissible?: boolean;
+  /**
+   * Called once the sheet has left the screen, whether the user dismissed it or `isOpen` became
+   * false. iOS presents one modal at a time: open the next sheet or screen from here.
+   */
+  onClosed: () => void;
+}
+
+export function Sheet({
+  isOpen,
+  title,
+  message,
+  children,
+  actions,
+  isDismissible = true,
+  onClosed,
+}: SheetProps): ReactElement {
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const isShownRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+  const [closeCount, setCloseCount] = useState(0);
+  const reportedCloseCountRef = useRef(0);
+
+  useEffect(() => {
+    if (closeCount !== reportedCloseCountRef.current) {
+      // Runs after the commit that unmounts the modal, and with the current `onClosed`.
+      reportedCloseCountRef.current = closeCount;
+      onClosed();
+    }
+  }, [closeCount, onClosed]);
+
+  useEffect(() => {
+    if (isOpen) {
+      isShownRef.current = true;
+      sheetRef.current?.show();
+    } else if (isShownRef.current) {
+      sheetRef.current?.hide();
+    }
+  }, [isOpen]);
+
+  const handleClose = (): void => {
+    isShownRef.current = false;
+    setCloseCount(count => count + 1);
+  };
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      animated={!isMotionReduced}
+      closable={isDismissible}
+      onClose={handleClose}
+      overlayColor={colors.black}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ role: 'button', 'aria-label': 'Close' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+    >
+      <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText color={colors.body}>{message}</AppText>}
+        </View>
+        {children}
+      </ScrollView>
+      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: sizes.sheetMaxWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.raised,
+  },
+  handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  heading: { gap: spacing.xs + spacing.xxs },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { Size } from '../../domain/types';
+
+/** Returns a view's size, null before its first layout, and the `onLayout` handler that sets it. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+  const handleLayout = useCallback((event: LayoutChangeEvent) => {
+    const { width, height } = event.nativeEvent.layout;
+    if (width > 0 && height > 0) {
+      setSize(current =>
+        current?.width === width && current.height === height ? current : { width, height },
+      );
+    }
+  }, []);
+  return [size, handleLayout];
+}
