@@ -1,0 +1,34 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AppStackParams = {
+  Onboarding: undefined;
+  MainTabs: undefined;
+  WorkoutDetail: { workoutId: string };
+  RouteMap: { workoutId: string; assetId?: string };
+  MediaViewer: { workoutId: string; assetId: string };
+  MissingLocations: undefined;
+  /** `reviewQueue` lists the workouts of a library review in order, this one included. */
+  Corrections: { workoutId: string; reviewQueue?: string[] };
+  CameraClock: { workoutId: string };
+  CorrectionHistory: { workoutId?: string } | undefined;
+  OverlayEditor: { workoutId: string; assetId: string };
+  OverlayDefaults: undefined;
+  GpxExport: { workoutId: string };
+  LinkAlbum: { workoutId: string };
+  Paywall: undefined;
+  ExportHistory: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenPropsOf<Name extends keyof AppStackParams> = NativeStackScreenProps<
+  AppStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppStackParams {}
+  }
+}
