@@ -12,3 +12,9 @@ export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Valu
     values.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** At most `maxCount` values, evenly spread and in order. */
+export function sampleEvenly<Value>(values: Value[], maxCount: number): Value[] {
+  const step = Math.ceil(values.length / maxCount);
+  return values.filter((_, index) => index % step === 0);
+}

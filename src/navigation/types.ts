@@ -4,8 +4,8 @@ export type AppStackParams = {
   Onboarding: undefined;
   MainTabs: undefined;
   WorkoutDetail: { workoutId: string };
-  RouteMap: { workoutId: string; assetId?: string };
-  MediaViewer: { workoutId: string; assetId: string };
+  RouteMap: { workoutId: string };
+  MediaViewer: { workoutId: string };
   MissingLocations: undefined;
   /** `reviewQueue` lists the workouts of a library review in order, this one included. */
   Corrections: { workoutId: string; reviewQueue?: string[] };

@@ -1,11 +1,27 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useIsWideWindow } from '../components/common/useIsWideWindow';
+import { WorkoutLoader } from '../components/common/WorkoutLoader';
+import { WorkoutDetail } from '../components/detail/WorkoutDetail';
+import type { ScreenPropsOf } from '../navigation/types';
 
-export function WorkoutDetailScreen(): ReactElement {
+export function WorkoutDetailScreen({
+  navigation,
+  route,
+}: ScreenPropsOf<'WorkoutDetail'>): ReactElement {
+  const isWideWindow = useIsWideWindow();
+  const isFocused = useIsFocused();
+
+  // When the window widens, the split view below this screen shows the same workout.
+  useEffect(() => {
+    if (isWideWindow && isFocused) {
+      navigation.goBack();
+    }
+  }, [isWideWindow, isFocused, navigation]);
+
   return (
-    <Screen>
-      <ScreenHeader title="WorkoutDetail" />
-    </Screen>
+    <WorkoutLoader workoutId={route.params.workoutId} title="Workout">
+      {workout => <WorkoutDetail workout={workout} isPane={false} />}
+    </WorkoutLoader>
   );
 }

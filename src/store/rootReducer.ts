@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api';
 import { deviceSlice } from './deviceSlice';
 import { recordsSlice } from './persistence/recordsSlice';
+import { selectionSlice } from './selectionSlice';
 import { workoutsSlice } from './workouts/workoutsSlice';
 
 /** A feature adds its slice by extending this interface and calling `slice.injectInto`. */
@@ -11,5 +12,6 @@ export const rootReducer = combineSlices(
   api,
   deviceSlice,
   recordsSlice,
+  selectionSlice,
   workoutsSlice,
 ).withLazyLoadedSlices<FeatureSlices>();

@@ -1,0 +1,116 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMediaCount } from '../../domain/format/text';
+import { requestMediaAccess, updateMediaSelection } from '../../store/access';
+import { selectMediaStatus } from '../../store/deviceSlice';
+import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
+import type { TimelineState } from '../../store/mediaQueries';
+import { spacing } from '../../theme/layout';
+import { Banner } from '../common/Banner';
+import { describeError } from '../common/errorMessages';
+import { SectionHeader } from '../common/SectionHeader';
+import { Skeleton } from '../common/Skeleton';
+import { useFailureToast } from '../common/ToastProvider';
+import {
+  PAGER_HEIGHT,
+  PAGER_THUMBNAIL_SIZE,
+  ThumbnailPager,
+  type ThumbnailPagerProps,
+} from './ThumbnailPager';
+
+export interface TimelineSectionProps extends ThumbnailPagerProps {
+  timeline: TimelineState;
+}
+
+export function TimelineSection({ timeline, ...pagerProps }: TimelineSectionProps): ReactElement {
+  const { entries, selectedEntry } = pagerProps.selection;
+  return (
+    <View style={styles.section}>
+      {selectedEntry ? (
+        <>
+          <SectionHeader
+            title={formatMediaCount(entries.map(entry => entry.item))}
+            detail={pagerProps.labels.formatCaption(selectedEntry)}
+          />
+          <ThumbnailPager {...pagerProps} />
+        </>
+      ) : (
+        <>
+          <SectionHeader title="Photos and videos" />
+          <TimelinePlaceholder timeline={timeline} />
+        </>
+      )}
+    </View>
+  );
+}
+
+function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { mediaLibrary } = useServices();
+  const { access } = useAppSelector(selectMediaStatus);
+  const reportFailure = useFailureToast();
+  const runAccessTask = (task: Promise<void>): void =>
+    reportFailure(task, 'Couldn’t change photo access.');
+
+  switch (timeline.status) {
+    case 'loading':
+      return (
+        <View accessible aria-label="Loading photos and videos" style={styles.skeletons}>
+          {[0, 1, 2].map(key => (
+            <Skeleton key={key} width={PAGER_THUMBNAIL_SIZE} height={PAGER_THUMBNAIL_SIZE} />
+          ))}
+        </View>
+      );
+    case 'error':
+      return (
+        <Banner
+          tone="error"
+          icon={TriangleAlert}
+          title="Couldn’t load your photos"
+          message={describeError(timeline.errorCode)}
+          action={{ label: 'Try again', onPress: timeline.retry }}
+        />
+      );
+    case 'noAccess':
+      return (
+        <Banner
+          icon={Images}
+          message="Allow photo access to see what you shot on the way."
+          action={
+            access === 'denied'
+              ? {
+                  label: 'Open Settings',
+                  onPress: () => runAccessTask(mediaLibrary.openSettings()),
+                }
+              : { label: 'Continue', onPress: () => runAccessTask(dispatch(requestMediaAccess())) }
+          }
+        />
+      );
+    case 'ready':
+      return access === 'limited' ? (
+        <Banner
+          icon={Images}
+          message="None of the photos you shared with Pacepin were taken during this workout."
+          action={{
+            label: 'Manage',
+            onPress: () => runAccessTask(dispatch(updateMediaSelection())),
+          }}
+        />
+      ) : (
+        <Banner icon={ImageOff} message="No photos or videos were taken during this workout." />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  skeletons: {
+    height: PAGER_HEIGHT,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+});
