@@ -19,7 +19,7 @@ const NO_TOTALS: WorkoutTotals = { distanceM: null, energyKcal: null, avgHr: nul
 export type HealthPermission = Exclude<HealthAccess, 'requested'>;
 
 /** Samples by workout ID. A function is called on each read, so large libraries stay lazy. */
-export type SamplesByWorkout<Sample> = Record<string, Sample[] | (() => Sample[])>;
+export type SamplesByWorkout<Sample> = Record<string, Sample[] | (() => Sample[]) | undefined>;
 
 export interface HealthData {
   workouts: Workout[];
@@ -67,14 +67,20 @@ export class FakeHealthSource extends FakeService<HealthSource> implements Healt
     this.changes.emit();
   }
 
-  /** Delivers a route after its workout, or replaces it, and notifies subscribers. */
-  setRoute(workoutId: string, points: RoutePoint[]): void {
+  /** Adds, replaces or removes a workout's route, and notifies subscribers. */
+  setRoute(workoutId: string, points: SamplesByWorkout<RoutePoint>[string]): void {
     this.routes[workoutId] = points;
+    const hasRoute = points !== undefined;
     this.setWorkouts(
-      this.workouts.map(workout =>
-        workout.id === workoutId ? { ...workout, hasRoute: points.length > 0 } : workout,
-      ),
+      this.workouts.map(workout => (workout.id === workoutId ? { ...workout, hasRoute } : workout)),
     );
+  }
+
+  /** Hides a route until the returned function delivers it, as a late sync from a watch does. */
+  withholdRoute(workoutId: string): () => void {
+    const points = this.routes[workoutId];
+    this.setRoute(workoutId, undefined);
+    return () => this.setRoute(workoutId, points);
   }
 
   async getStatus(): Promise<HealthStatus> {

@@ -19,13 +19,7 @@ import type { Cancelled, TaskOptions, Unsubscribe } from '../src/services/types'
 import type { FakeFile, FakeFileStorage } from './fileStorage.fake';
 import { AlbumStore, type FakeAlbum } from './media/AlbumStore';
 import { AssetStore } from './media/AssetStore';
-import {
-  getAssetFiles,
-  toMediaItem,
-  toMediaSummary,
-  toOriginalInfo,
-  type AssetCatalog,
-} from './media/FakeAsset';
+import { getAssetFiles, toMediaItem, toOriginalInfo, type AssetCatalog } from './media/FakeAsset';
 import { LocationStore } from './media/LocationStore';
 import type { FakeNetworkMonitor } from './networkMonitor.fake';
 import { FakeService, type FakePlatform } from './support/FakeService';
@@ -100,8 +94,7 @@ export class FakeMediaLibrary extends FakeService<MediaLibrary> implements Media
 
   async listAssets(range: TimeRange): Promise<MediaSummary[]> {
     await this.simulateCall('listAssets', [range]);
-    const assets = this.assets.listVisibleAssets(Date.parse(range.start), Date.parse(range.end));
-    return assets.map(toMediaSummary);
+    return this.assets.listVisibleSummaries(Date.parse(range.start), Date.parse(range.end));
   }
 
   async getAssets(assetIds: string[]): Promise<MediaItem[]> {

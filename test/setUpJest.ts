@@ -6,6 +6,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: require('./withLayoutEvents').withLayoutEvents(
+    require('@react-native/jest-preset/jest/mocks/View').default,
+  ),
+}));
+jest.mock('react-native-video', () => ({
+  ...jest.requireActual('react-native-video/lib/types'),
+  __esModule: true,
+  default: require('./video.fake').FakeVideo,
+}));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });

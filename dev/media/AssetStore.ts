@@ -1,3 +1,4 @@
+import type { MediaSummary } from '../../src/domain/types';
 import type { MediaAccess } from '../../src/services/MediaLibrary';
 import { ServiceError } from '../../src/services/ServiceError';
 import { Emitter } from '../support/Emitter';
@@ -61,10 +62,10 @@ export class AssetStore {
     return asset;
   }
 
-  listVisibleAssets(startMs: number, endMs: number): FakeAsset[] {
+  listVisibleSummaries(startMs: number, endMs: number): MediaSummary[] {
     this.assertAccess();
     return this.catalogs
-      .flatMap(catalog => catalog.listAssets(startMs, endMs))
+      .flatMap(catalog => catalog.listSummaries(startMs, endMs))
       .filter(asset => this.isVisible(asset.assetId));
   }
 

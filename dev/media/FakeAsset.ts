@@ -25,7 +25,7 @@ export interface FakeAsset extends MediaItem {
 export interface AssetCatalog {
   findAsset(assetId: string): FakeAsset | undefined;
   /** Both bounds are inclusive. */
-  listAssets(startMs: number, endMs: number): FakeAsset[];
+  listSummaries(startMs: number, endMs: number): MediaSummary[];
 }
 
 export function createArrayCatalog(assets: FakeAsset[]): AssetCatalog {
@@ -33,8 +33,10 @@ export function createArrayCatalog(assets: FakeAsset[]): AssetCatalog {
   const timesMs = assets.map(asset => Date.parse(asset.summaryCaptureTime ?? asset.captureTime));
   return {
     findAsset: assetId => assetsById.get(assetId),
-    listAssets: (startMs, endMs) =>
-      assets.filter((_, index) => timesMs[index] >= startMs && timesMs[index] <= endMs),
+    listSummaries: (startMs, endMs) =>
+      assets
+        .filter((_, index) => timesMs[index] >= startMs && timesMs[index] <= endMs)
+        .map(toMediaSummary),
   };
 }
 
@@ -48,7 +50,7 @@ export function getAssetFiles({ assetId, type, files }: FakeAsset): AssetFiles {
   );
 }
 
-export function toMediaSummary(asset: FakeAsset): MediaSummary {
+function toMediaSummary(asset: FakeAsset): MediaSummary {
   const { assetId, type, localCaptureTime, durationS, width, height } = asset;
   const captureTime = asset.summaryCaptureTime ?? asset.captureTime;
   return { assetId, type, captureTime, localCaptureTime, durationS, width, height };

@@ -9,6 +9,7 @@ import type {
 import type { ServiceErrorCode } from '../../src/services/ServiceError';
 import type { Cancelled } from '../../src/services/types';
 import type { FakePlatform } from '../support/FakeService';
+import { sleep } from '../support/timing';
 import type { AssetStore } from './AssetStore';
 import type { FakeAsset } from './FakeAsset';
 
@@ -29,6 +30,8 @@ export class LocationStore {
   readonly writeErrors = new Map<string, ServiceErrorCode>();
   /** False declines the prompt: in `requestWriteAccess` on Android, in each write on iOS. */
   isWritePromptAccepted = true;
+  /** The time that each write or restore call takes. */
+  writeDurationMs = 0;
   /**
    * Simulates a crash after this many more items: the call never settles. Android leaves the next
    * file needing recovery. iOS commits a call atomically, so it writes all of it, or none at zero.
@@ -102,6 +105,7 @@ export class LocationStore {
     if (this.platform === 'ios' && !this.isWritePromptAccepted) {
       return { status: 'cancelled' };
     }
+    await sleep(this.writeDurationMs);
     const remainingCount = this.interruptAfterItemCount;
     if (remainingCount !== null && remainingCount <= changes.length) {
       this.interruptChanges(changes, remainingCount);

@@ -1,0 +1,7 @@
+import { closeBrowser, closePages } from './openPreview';
+
+afterEach(async () => {
+  expect(await closePages()).toEqual([]);
+});
+
+afterAll(closeBrowser);
