@@ -1,0 +1,74 @@
+import type {
+  HeartRatePayload,
+  RoutePayload,
+  TotalsPayload,
+  WorkoutPayload,
+} from '../../native/specs/NativeHealthSource';
+import type { HealthProvider } from '../../services/HealthSource';
+import type { HeartRateSample, RoutePoint, TimeRange, Workout, WorkoutTotals } from '../types';
+import { getActivityType } from './activityCodes';
+import { buildPauseIntervals, type Interval } from './pauseIntervals';
+
+/** Recording apps store 0 for a metric that they did not measure. */
+function keepPositive(value: number | null | undefined): number | null {
+  return typeof value === 'number' && value > 0 ? value : null;
+}
+
+function convertInterval({ startMs, endMs }: Interval): TimeRange {
+  return { start: new Date(startMs).toISOString(), end: new Date(endMs).toISOString() };
+}
+
+export function convertTotals(payload: TotalsPayload | null): WorkoutTotals {
+  return {
+    distanceM: keepPositive(payload?.distanceM),
+    energyKcal: keepPositive(payload?.activeEnergyKcal) ?? keepPositive(payload?.totalEnergyKcal),
+    avgHr: keepPositive(payload?.avgHr),
+    maxHr: keepPositive(payload?.maxHr),
+  };
+}
+
+export function convertWorkout(payload: WorkoutPayload, provider: HealthProvider): Workout {
+  const pauses = buildPauseIntervals(payload.pauseEvents, payload);
+  const pausedMs = pauses.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0);
+  return {
+    id: payload.id,
+    activityType: getActivityType(provider, payload.activityCode),
+    ...convertInterval(payload),
+    durationS: payload.durationS ?? (payload.endMs - payload.startMs - pausedMs) / 1000,
+    ...convertTotals(payload.totals),
+    hasRoute: payload.hasRoute,
+    utcOffsetMinutes: payload.utcOffsetMinutes ?? null,
+    sourceName: payload.sourceName ?? null,
+    pauses: pauses.map(convertInterval),
+  };
+}
+
+/**
+ * Core Location marks an invalid altitude with a vertical accuracy of 0 or less. Health Connect
+ * omits the altitude instead, and some of its sources write 0 for an unknown accuracy.
+ */
+function getAltitudeM(
+  payload: RoutePayload,
+  index: number,
+  provider: HealthProvider,
+): number | null {
+  const isInvalid = provider === 'appleHealth' && (payload.verticalAccuraciesM[index] ?? 0) <= 0;
+  return isInvalid ? null : payload.altitudesM[index] ?? null;
+}
+
+export function convertRoutePoints(payload: RoutePayload, provider: HealthProvider): RoutePoint[] {
+  return payload.timesMs.map((timeMs, index) => ({
+    t: new Date(timeMs).toISOString(),
+    lat: payload.latitudes[index],
+    lon: payload.longitudes[index],
+    altM: getAltitudeM(payload, index, provider),
+    hAccM: payload.horizontalAccuraciesM[index] ?? null,
+  }));
+}
+
+export function convertHeartRate({ timesMs, bpms }: HeartRatePayload): HeartRateSample[] {
+  return timesMs
+    .map((timeMs, index) => ({ timeMs, bpm: bpms[index] }))
+    .filter(({ bpm }) => bpm > 0)
+    .sort((first, second) => first.timeMs - second.timeMs);
+}
