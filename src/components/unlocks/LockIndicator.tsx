@@ -1,6 +1,31 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Workout } from '../../domain/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsExportAllowed } from '../../store/unlocks/unlocks';
+import { colors } from '../../theme/colors';
 
-export function LockIndicator(_props: { workout: Workout }): ReactElement | null {
-  return null;
+const ICON_SIZE = 15;
+
+export interface LockIndicatorProps {
+  workout: Workout;
+}
+
+/** The lock state in a list row. A workout without a route has nothing to export, and shows none. */
+export function LockIndicator({ workout }: LockIndicatorProps): ReactElement | null {
+  const isAllowed = useAppSelector(state => selectIsExportAllowed(state, workout));
+  if (!workout.hasRoute) {
+    return null;
+  }
+  return (
+    <View accessible role="img" aria-label={isAllowed ? 'Unlocked' : 'Locked'}>
+      {isAllowed ? (
+        <LockOpen size={ICON_SIZE} color={colors.action} />
+      ) : (
+        <Lock size={ICON_SIZE} color={colors.muted} />
+      )}
+    </View>
+  );
 }

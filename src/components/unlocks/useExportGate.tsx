@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { Workout } from '../../domain/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsExportAllowed } from '../../store/unlocks/unlocks';
+import { UnlockSheet } from './UnlockSheet';
 
 export interface ExportGate {
   /** Calls `onAllowed` now if export is allowed, else after the user unlocks or buys Pro. */
@@ -8,6 +12,57 @@ export interface ExportGate {
   unlockSheet: ReactElement | null;
 }
 
-export function useExportGate(_workout: Workout): ExportGate {
-  return { requestExport: onAllowed => onAllowed(), unlockSheet: null };
+interface ExportRequest {
+  onAllowed: () => void;
+  isPaywallRequested: boolean;
+}
+
+/** A request ends when the sheet or the Paywall closes: it continues then, or never. */
+export function useExportGate(workout: Workout): ExportGate {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isAllowed = useAppSelector(state => selectIsExportAllowed(state, workout));
+  const [request, setRequest] = useState<ExportRequest | null>(null);
+  const paywallCloseHandlerRef = useRef<(() => void) | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const handlePaywallClosed = paywallCloseHandlerRef.current;
+      paywallCloseHandlerRef.current = null;
+      handlePaywallClosed?.();
+    }, []),
+  );
+
+  // Reads the store, because a caller can hold these functions across a change of entitlement.
+  const isAllowedNow = (): boolean =>
+    dispatch((_dispatch, getState) => selectIsExportAllowed(getState(), workout));
+
+  const requestExport = (onAllowed: () => void): void => {
+    if (isAllowedNow()) {
+      onAllowed();
+    } else {
+      setRequest({ onAllowed, isPaywallRequested: false });
+    }
+  };
+
+  const handleSheetClosed = ({ onAllowed, isPaywallRequested }: ExportRequest): void => {
+    const continueIfAllowed = (): void => (isAllowedNow() ? onAllowed() : undefined);
+    setRequest(null);
+    if (isPaywallRequested) {
+      paywallCloseHandlerRef.current = continueIfAllowed;
+      navigation.navigate('Paywall');
+    } else {
+      continueIfAllowed();
+    }
+  };
+
+  const unlockSheet = request && (
+    <UnlockSheet
+      workout={workout}
+      isOpen={!isAllowed && !request.isPaywallRequested}
+      onRequestPaywall={() => setRequest({ ...request, isPaywallRequested: true })}
+      onClosed={() => handleSheetClosed(request)}
+    />
+  );
+  return { requestExport, unlockSheet };
 }
