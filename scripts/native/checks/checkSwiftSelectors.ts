@@ -16,9 +16,9 @@ export function checkSwiftSelectors(): string[] {
     .map(({ className, selector }) => `[${className} ${selector}]: wrong parameter count in Swift`);
 
   const sentNames = new Set<string>();
-  for (const { filePath, text } of readSourceFiles(IOS_SOURCE_DIRECTORY, /\.mm$/)) {
+  for (const { filePath, text } of readSourceFiles(IOS_SOURCE_DIRECTORY, /\.(h|mm)$/)) {
     const sends = listMessageSends(text, classNames);
-    if (sends.length === 0) {
+    if (sends.length === 0 && filePath.endsWith('.mm')) {
       failures.push(`${filePath}: no call to a Swift class with pinned selectors`);
     }
     for (const { className, selector } of sends) {
