@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   '@shopify',
   'd3-[^/]*',
   'immer',
