@@ -1,7 +1,9 @@
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../services/types';
 import { refreshAccess } from './access';
+import { albumLinksFormat } from './albums/albumLinks';
 import { api } from './api';
+import { refreshEntitlement } from './billing/entitlement';
 import { loadPurchaseRecords } from './billing/launch';
 import { clockOffsetsFormat } from './clockOffsets';
 import { deviceStateRead, selectHealthStatus } from './deviceSlice';
@@ -16,6 +18,7 @@ export function startApp(): AppThunk {
     await Promise.all([
       dispatch(loadRecords(settingsFormat)),
       dispatch(loadRecords(clockOffsetsFormat)),
+      dispatch(loadRecords(albumLinksFormat)),
       dispatch(loadPurchaseRecords()),
       dispatch(refreshDeviceState()),
     ]);
@@ -37,6 +40,7 @@ export function subscribeToDevice(): AppThunk<Unsubscribe> {
     });
     const unsubscribers = [
       () => appStateSubscription.remove(),
+      services.billing.subscribe(() => dispatch(refreshEntitlement())),
       services.healthSource.subscribe(() => dispatch(healthDataChanged())),
       services.mediaLibrary.subscribe(() => dispatch(mediaLibraryChanged())),
       services.networkMonitor.subscribe(networkType => dispatch(deviceStateRead({ networkType }))),

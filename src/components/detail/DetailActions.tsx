@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import FolderCheck from 'lucide-react-native/icons/folder-check';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isMissingLocation } from '../../domain/corrections/proposals';
 import type { Workout } from '../../domain/types';
 import { spacing } from '../../theme/layout';
+import { useAlbumLink } from '../albums/useAlbumLink';
 import { Button } from '../common/Button';
 import { useExportGate } from '../unlocks/useExportGate';
 import { ActionTile } from './ActionTile';
@@ -22,12 +25,17 @@ export interface DetailActionsProps {
 export function DetailActions({
   workout,
   hasTrack,
-  selection: { selectedEntry },
+  selection: { entries, selectedEntry },
   isWide,
 }: DetailActionsProps): ReactElement {
   const navigation = useNavigation();
   const { requestExport, unlockSheet } = useExportGate(workout);
   const workoutId = workout.id;
+  const albumLink = useAlbumLink(workoutId);
+  const missingCount = useMemo(
+    () => (hasTrack ? entries.filter(entry => isMissingLocation(entry.item, workout)).length : 0),
+    [hasTrack, entries, workout],
+  );
   const openEditor = (): void => {
     if (selectedEntry) {
       navigation.navigate('OverlayEditor', { workoutId, assetId: selectedEntry.item.assetId });
@@ -39,12 +47,15 @@ export function DetailActions({
         <ActionTile
           icon={MapPinCheck}
           label="Fix locations"
+          badgeCount={missingCount}
+          accessibilityHint={missingCount > 0 ? `${missingCount} without a location` : undefined}
           isDisabled={!hasTrack}
           onPress={() => navigation.navigate('Corrections', { workoutId })}
         />
         <ActionTile
-          icon={FolderPlus}
-          label="Link album"
+          icon={albumLink ? FolderCheck : FolderPlus}
+          label={albumLink ? 'Album linked' : 'Link album'}
+          accessibilityHint={albumLink?.albumTitle}
           onPress={() => navigation.navigate('LinkAlbum', { workoutId })}
         />
         <ActionTile

@@ -18,7 +18,7 @@ export function formatClockTime(time: Moment, uses24HourClock: boolean): string 
 }
 
 /** "Morning hike". */
-export function formatWorkoutTitle(workout: Workout): string {
+export function formatWorkoutTitle(workout: WorkoutZone & Pick<Workout, 'activityType'>): string {
   return `${getDayPeriod(toWorkoutTime(workout).hour())} ${ACTIVITIES[workout.activityType].noun}`;
 }
 
