@@ -87,8 +87,8 @@ function drawContours(
 ): void {
   const hillsPer100Points = (100 * pxPerPoint * grid.cellSizeHills) / grid.cellSizePx;
   const interval = Math.min(
-    0.25,
-    Math.max(1 / 128, 2 ** Math.round(Math.log2(hillsPer100Points / 3))),
+    0.125,
+    Math.max(1 / 128, 2 ** Math.round(Math.log2(hillsPer100Points / 5))),
   );
   const lastLevel = Math.floor(Math.max(...heights) / interval);
   for (let level = Math.ceil(Math.min(...heights) / interval); level <= lastLevel; level++) {

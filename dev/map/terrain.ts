@@ -3,19 +3,26 @@ import { createRandom } from '../sample/random';
 
 /** Hills per world width: one about every 4.5 km at 45 degrees of latitude. */
 export const BASE_FREQUENCY = 6200;
-const OCTAVE_AMPLITUDES = [0.62, 0.27, 0.085, 0.025];
+/** From mountain ranges down to knolls. */
+const OCTAVES = [
+  { scale: 0.19, amplitude: 0.36 },
+  { scale: 0.47, amplitude: 0.3 },
+  { scale: 1, amplitude: 0.34 },
+  { scale: 2.1, amplitude: 0.17 },
+  { scale: 4.6, amplitude: 0.055 },
+];
 
 /** Terrain below this height is a lake. */
-export const WATER_LEVEL = -0.56;
+export const WATER_LEVEL = -0.5;
 
 const heightNoise = createNoise2D(createRandom(7));
 const vegetationNoise = createNoise2D(createRandom(11));
 const roadNoise = createNoise2D(createRandom(13));
 
-/** The height, in (-1, 1), at a Web Mercator position in [0, 1]. */
+/** The height, mostly in (-1, 1), at a Web Mercator position in [0, 1]. */
 export function getTerrainHeight(mercatorX: number, mercatorY: number): number {
-  return OCTAVE_AMPLITUDES.reduce((height, amplitude, octave) => {
-    const frequency = BASE_FREQUENCY * 2.1 ** octave;
+  return OCTAVES.reduce((height, { scale, amplitude }) => {
+    const frequency = BASE_FREQUENCY * scale;
     return height + amplitude * heightNoise(mercatorX * frequency, mercatorY * frequency);
   }, 0);
 }

@@ -5,9 +5,9 @@ export type CourseLayout = 'loop' | 'outAndBack' | 'pointToPoint';
 export type CourseSurface = 'trail' | 'road' | 'streets';
 
 const SURFACES = {
-  trail: { waypointCount: 9, subdivisionCount: 4, roughness: 0.3 },
-  road: { waypointCount: 8, subdivisionCount: 4, roughness: 0.21 },
-  streets: { waypointCount: 7, subdivisionCount: 3, roughness: 0.05 },
+  trail: { waypointCount: 10, subdivisionCount: 4, roughness: 0.27 },
+  road: { waypointCount: 10, subdivisionCount: 4, roughness: 0.21 },
+  streets: { waypointCount: 8, subdivisionCount: 3, roughness: 0.05 },
 };
 
 function createLoopWaypoints(random: Random, count: number): Point[] {
@@ -15,7 +15,7 @@ function createLoopWaypoints(random: Random, count: number): Point[] {
   const startAngle = random() * 2 * Math.PI;
   const waypoints = Array.from({ length: count }, (_, index) => {
     const angle = startAngle + ((index + pickBetween(random, -0.25, 0.25)) / count) * 2 * Math.PI;
-    const radius = pickBetween(random, 0.45, 1);
+    const radius = pickBetween(random, 0.2, 1);
     return { x: Math.cos(angle) * radius * stretch, y: Math.sin(angle) * radius };
   });
   return [...waypoints, interpolatePoint(waypoints[0], waypoints[count - 1], 0.22)];
