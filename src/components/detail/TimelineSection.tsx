@@ -47,7 +47,8 @@ export function TimelineSection({ timeline, ...pagerProps }: TimelineSectionProp
   );
 }
 
-function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {
+/** What to show for a timeline that has no entries. */
+export function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {
   const dispatch = useAppDispatch();
   const { mediaLibrary } = useServices();
   const { access } = useAppSelector(selectMediaStatus);
