@@ -1,11 +1,73 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import Crown from 'lucide-react-native/icons/crown';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BillingNotices } from '../components/billing/BillingNotices';
+import { OfferPicker } from '../components/billing/OfferPicker';
+import { PaywallLayout } from '../components/billing/PaywallLayout';
+import { PaywallLinks } from '../components/billing/PaywallLinks';
+import { ProBenefits } from '../components/billing/ProBenefits';
+import { useBillingActions } from '../components/billing/useBillingActions';
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { ListGroup } from '../components/common/ListGroup';
+import { ListRow } from '../components/common/ListRow';
+import { describePlan, listPurchasableProducts } from '../domain/billing/entitlement';
+import type { ScreenPropsOf } from '../navigation/types';
+import { selectEntitlement } from '../store/billing/entitlement';
+import { useAppSelector } from '../store/hooks';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/layout';
 
-export function PaywallScreen(): ReactElement {
+export function PaywallScreen({ navigation }: ScreenPropsOf<'Paywall'>): ReactElement {
+  const entitlement = useAppSelector(selectEntitlement);
+  const [wasProOnOpening] = useState(entitlement.pro);
+  const closePaywall = (): void => {
+    // A purchase can finish after the user has left this screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+  const actions = useBillingActions(closePaywall);
+  const { pro, hasActiveSubscription } = entitlement;
+  // Lifetime is offered to a subscriber who comes back for it, not to one who has just paid.
+  const productTypes = pro && !wasProOnOpening ? [] : listPurchasableProducts(entitlement);
+
   return (
-    <Screen>
-      <ScreenHeader title="Paywall" />
-    </Screen>
+    <PaywallLayout onClose={closePaywall}>
+      <View style={styles.heading}>
+        <AppText variant="eyebrow" color={colors.pro}>
+          Pacepin Pro
+        </AppText>
+        <AppText role="heading" variant="display">
+          {pro ? 'You have Pro' : 'Every workout,\nready to share'}
+        </AppText>
+      </View>
+      <ProBenefits />
+      {pro && (
+        <ListGroup>
+          <ListRow icon={Crown} iconColor={colors.pro} label={describePlan(entitlement)} />
+          {hasActiveSubscription && (
+            <ListRow
+              label="Manage subscription"
+              description={
+                productTypes.length > 0 ? 'Buying lifetime doesn’t cancel it.' : undefined
+              }
+              onPress={actions.openSubscriptionSettings}
+            />
+          )}
+        </ListGroup>
+      )}
+      <BillingNotices />
+      {productTypes.length > 0 ? (
+        <OfferPicker productTypes={productTypes} actions={actions} />
+      ) : (
+        <Button label="Done" variant="pro" onPress={closePaywall} />
+      )}
+      <PaywallLinks actions={actions} />
+    </PaywallLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+});

@@ -25,6 +25,7 @@ const billingSlice = createSlice({
   reducers: {
     refreshStarted(state, action: PayloadAction<string>) {
       state.refreshId = action.payload;
+      state.hasRefreshFailed = false;
     },
     refreshFailed(state) {
       state.hasRefreshFailed = true;
