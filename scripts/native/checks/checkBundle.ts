@@ -7,7 +7,9 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'hermesc/osx-bin/hermesc' : 'hermesc/linux64-bin/hermesc',
 );
 const DEVELOPMENT_FILE_PATTERN = /^(dev|test|scripts)\/|^src\/.*__tests__\//;
-const ICON_FILE_PATTERN = /^node_modules\/lucide-react-native\/.*\/icons\/([\w-]+)\.m?js$/;
+const ICON_FILE_PATTERN = /^node_modules\/lucide-react-native\/.*\/icons\/[\w-]+\.m?js$/;
+/** The file of a renamed icon re-exports the file with its current name. */
+const ICON_ALIAS_PATTERN = /export { default } from '\.\/([\w-]+)\.m?js'/g;
 const ICON_IMPORT_PATTERN = /lucide-react-native\/icons\/([\w-]+)/g;
 
 /** Returns the path of each bundled file, relative to `PROJECT_ROOT`. */
@@ -27,17 +29,27 @@ function buildBundle(platform: string, bundlePath: string): string[] {
   return sources.map(source => path.relative(PROJECT_ROOT, path.resolve(PROJECT_ROOT, source)));
 }
 
+function listMatchesInFiles(filePaths: string[], pattern: RegExp): string[] {
+  return filePaths
+    .flatMap(filePath => [...readText(filePath).matchAll(pattern)])
+    .map(([, name]) => name);
+}
+
 function checkIcons(bundledPaths: string[]): string[] {
-  const importedIcons = new Set(
-    bundledPaths
-      .filter(filePath => /^(src\/.*|App)\.tsx?$/.test(filePath))
-      .flatMap(filePath => [...readText(filePath).matchAll(ICON_IMPORT_PATTERN)])
-      .map(([, iconName]) => iconName),
-  );
-  const bundledIconCount = bundledPaths.filter(filePath => ICON_FILE_PATTERN.test(filePath)).length;
-  return bundledIconCount === importedIcons.size
+  const appPaths = bundledPaths.filter(filePath => /^(src\/.*|App)\.tsx?$/.test(filePath));
+  const iconPaths = bundledPaths.filter(filePath => ICON_FILE_PATTERN.test(filePath));
+  const usedNames = new Set([
+    ...listMatchesInFiles(appPaths, ICON_IMPORT_PATTERN),
+    ...listMatchesInFiles(iconPaths, ICON_ALIAS_PATTERN),
+  ]);
+  const unusedCount = iconPaths.filter(
+    filePath => !usedNames.has(path.parse(filePath).name),
+  ).length;
+  return iconPaths.length > 0 && unusedCount === 0
     ? []
-    : [`${bundledIconCount} lucide icons are bundled, but ${importedIcons.size} are imported`];
+    : [
+        `expected only imported lucide icons; ${unusedCount} of ${iconPaths.length} bundled are not`,
+      ];
 }
 
 /** The release bundle compiles to Hermes bytecode and holds no development file or unused icon. */
