@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../components/common/ListRow';
-import { Screen, ScreenScrollView } from '../components/common/Screen';
-import { useAppSelector } from '../store/hooks';
-import { selectWorkouts } from '../store/workouts/workoutsSlice';
+import { PageGlow } from '../components/common/PageGlow';
+import { Screen } from '../components/common/Screen';
+import { useMediaIndexing } from '../components/workouts/useMediaIndexing';
+import { WorkoutList } from '../components/workouts/WorkoutList';
+import { WorkoutsTitleBar } from '../components/workouts/WorkoutListHeader';
 
 export interface WorkoutsScreenProps {
   /** The workout that the detail pane shows, or null outside the split view. */
@@ -10,15 +11,13 @@ export interface WorkoutsScreenProps {
   onSelectWorkout: (workoutId: string) => void;
 }
 
-export function WorkoutsScreen({ onSelectWorkout }: WorkoutsScreenProps): ReactElement {
-  const workouts = useAppSelector(selectWorkouts);
+export function WorkoutsScreen(props: WorkoutsScreenProps): ReactElement {
+  useMediaIndexing();
   return (
     <Screen>
-      <ScreenScrollView>
-        {workouts.map(({ id }) => (
-          <ListRow key={id} label={id} onPress={() => onSelectWorkout(id)} />
-        ))}
-      </ScreenScrollView>
+      <PageGlow />
+      <WorkoutsTitleBar />
+      <WorkoutList {...props} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import type { Point, Size } from '../../domain/types';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { useLayoutSize } from './useLayoutSize';
+import { useSvgId } from './useSvgId';
 
 const FADE_LENGTH = 90;
 const MIN_ROUTE_SCALE = 0.3;
@@ -49,6 +50,7 @@ function ArtworkSvg({
   topInset = 0,
   pins = [],
 }: Omit<RouteArtworkProps, 'style' | 'children'> & { size: Size }): ReactElement {
+  const fadeId = useSvgId();
   const clearance = pins.length > 0 ? PIN_CLEARANCE : 0;
   const routeScale = clampNumber(
     Math.min(
@@ -66,8 +68,6 @@ function ArtworkSvg({
     fadeEdge === 'bottom'
       ? { x1: 0, x2: 0, y1: size.height - FADE_LENGTH, y2: size.height - 1 }
       : { y1: 0, y2: 0, x1: size.width - FADE_LENGTH, x2: size.width - 1 };
-  // A sibling artwork's gradient has other coordinates, and a browser shares IDs between them.
-  const fadeId = `fade-${fadeEdge}-${Math.round(size.width)}-${Math.round(size.height)}`;
   return (
     <Svg {...size}>
       <Defs>

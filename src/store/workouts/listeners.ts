@@ -1,13 +1,33 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appStarted, healthDataChanged } from '../events';
+import { appForegrounded, appStarted, healthDataChanged } from '../events';
 import type { StartListening } from '../types';
-import { workoutsLoaded } from './workoutsSlice';
+import { loadWorkouts } from './loading';
+import { registerMediaIndexListeners } from './mediaIndexListeners';
+import { loadRequested, selectLoadState } from './workoutsSlice';
 
 export function registerWorkoutListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(appStarted, healthDataChanged),
-    effect: async (_action, { dispatch, extra }) => {
-      dispatch(workoutsLoaded((await extra.services.healthSource.listWorkouts(null)).workouts));
+    actionCreator: loadRequested,
+    effect: (action, listener) => {
+      listener.cancelActiveListeners();
+      return loadWorkouts(action.payload, listener);
     },
   });
+  startListening({
+    matcher: isAnyOf(appStarted, healthDataChanged),
+    effect: (_action, { dispatch }) => {
+      dispatch(loadRequested('all'));
+    },
+  });
+  // Health Connect sends no change events, and Apple Health sends none for a revocation.
+  startListening({
+    actionCreator: appForegrounded,
+    effect: (_action, { dispatch, getState }) => {
+      const { status } = selectLoadState(getState());
+      if (status !== 'loading') {
+        dispatch(loadRequested(status === 'failed' ? 'resume' : 'ifChanged'));
+      }
+    },
+  });
+  registerMediaIndexListeners(startListening);
 }

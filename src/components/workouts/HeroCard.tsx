@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { colors, withOpacity } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+import { useLayoutSize } from '../common/useLayoutSize';
+import { useSvgId } from '../common/useSvgId';
+
+export interface HeroCardProps {
+  eyebrow: string;
+  title: string;
+  message: string;
+  /** It moves below the text when space is short. */
+  action?: ReactNode;
+}
+
+export function HeroCard({ eyebrow, title, message, action }: HeroCardProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const gradientId = useSvgId();
+  return (
+    <View onLayout={handleLayout} style={styles.card}>
+      {size && (
+        <View style={StyleSheet.absoluteFill}>
+          <Svg {...size}>
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+                <Stop offset="0" stopColor={colors.card} />
+                <Stop offset="1" stopColor={colors.actionTint} />
+              </LinearGradient>
+            </Defs>
+            <Rect {...size} fill={`url(#${gradientId})`} />
+          </Svg>
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText variant="eyebrow" color={colors.action}>
+          {eyebrow}
+        </AppText>
+        <AppText variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color={colors.body}>
+          {message}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.hero,
+    borderWidth: 1,
+    borderColor: withOpacity(colors.action, 0.3),
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  title: { marginTop: spacing.xs, fontVariant: ['tabular-nums'] },
+});
