@@ -1,13 +1,11 @@
-import { useRef, useState } from 'react';
 import { hasRedundantSubscription } from '../../domain/billing/entitlement';
 import type { Entitlement } from '../../domain/types';
 import type { Offer } from '../../services/BillingService';
-import { getErrorCode } from '../../services/ServiceError';
 import { refreshEntitlement } from '../../store/billing/entitlement';
 import { purchaseOffer, restorePurchases } from '../../store/billing/purchases';
 import { useAppDispatch, useServices } from '../../store/hooks';
-import { describeError } from '../common/errorMessages';
 import { useToast } from '../common/ToastProvider';
+import { useExclusiveTask } from '../common/useExclusiveTask';
 
 export type BillingAction = 'purchase' | 'restore' | 'manage';
 
@@ -19,36 +17,12 @@ export interface BillingActions {
   openSubscriptionSettings: () => void;
 }
 
-const FAILURE_MESSAGES: Record<BillingAction, string> = {
-  purchase: 'The purchase didn’t finish.',
-  restore: 'Couldn’t restore your purchases.',
-  manage: 'Couldn’t open your subscription.',
-};
-
 /** Runs store actions and reports each outcome. `onCompleted` follows Pro with nothing left to do. */
 export function useBillingActions(onCompleted?: () => void): BillingActions {
   const dispatch = useAppDispatch();
   const { billing, haptics } = useServices();
   const showToast = useToast();
-  const [activeAction, setActiveAction] = useState<BillingAction | null>(null);
-  const isRunningRef = useRef(false);
-
-  const runAction = async (action: BillingAction, task: () => Promise<void>): Promise<void> => {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setActiveAction(action);
-    try {
-      await task();
-    } catch (error) {
-      const message = `${FAILURE_MESSAGES[action]} ${describeError(getErrorCode(error))}`;
-      showToast({ tone: 'error', message });
-    } finally {
-      isRunningRef.current = false;
-      setActiveAction(null);
-    }
-  };
+  const { activeKey, runTask } = useExclusiveTask<BillingAction>();
 
   const reportPro = (entitlement: Entitlement, message: string): void => {
     haptics.trigger('success');
@@ -59,9 +33,9 @@ export function useBillingActions(onCompleted?: () => void): BillingActions {
   };
 
   return {
-    activeAction,
+    activeAction: activeKey,
     startPurchase: offer =>
-      runAction('purchase', async () => {
+      runTask('purchase', 'The purchase didn’t finish.', async () => {
         const result = await dispatch(purchaseOffer(offer));
         if (result.status !== 'purchased') {
           return;
@@ -73,7 +47,7 @@ export function useBillingActions(onCompleted?: () => void): BillingActions {
         }
       }),
     startRestore: () =>
-      runAction('restore', async () => {
+      runTask('restore', 'Couldn’t restore your purchases.', async () => {
         const result = await dispatch(restorePurchases());
         if (result.status !== 'restored') {
           return;
@@ -88,7 +62,7 @@ export function useBillingActions(onCompleted?: () => void): BillingActions {
         }
       }),
     openSubscriptionSettings: () =>
-      runAction('manage', async () => {
+      runTask('manage', 'Couldn’t open your subscription.', async () => {
         await billing.openManageSubscription();
         // The App Store's sheet closes without the app having left the foreground.
         await dispatch(refreshEntitlement());
