@@ -7,6 +7,7 @@ import { CorrectionHistoryScreen } from '../screens/CorrectionHistoryScreen';
 import { CorrectionsScreen } from '../screens/CorrectionsScreen';
 import { ExportHistoryScreen } from '../screens/ExportHistoryScreen';
 import { GpxExportScreen } from '../screens/GpxExportScreen';
+import { GpxReviewScreen } from '../screens/GpxReviewScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
 import { LinkAlbumScreen } from '../screens/LinkAlbumScreen';
 import { MediaViewerScreen } from '../screens/MediaViewerScreen';
@@ -72,6 +73,7 @@ export function AppNavigator(): ReactElement {
           options={EDGE_SWIPE_ONLY}
         />
         <Stack.Screen name="GpxExport" component={GpxExportScreen} />
+        <Stack.Screen name="GpxReview" component={GpxReviewScreen} />
         <Stack.Screen name="LinkAlbum" component={LinkAlbumScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="ExportHistory" component={ExportHistoryScreen} />

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GpxOptions } from '../domain/gpx/serializeGpx';
 
 export type AppStackParams = {
   Onboarding: undefined;
@@ -14,6 +15,7 @@ export type AppStackParams = {
   OverlayEditor: { workoutId: string; assetId: string };
   OverlayDefaults: undefined;
   GpxExport: { workoutId: string };
+  GpxReview: { workoutId: string; options: GpxOptions };
   LinkAlbum: { workoutId: string };
   Paywall: undefined;
   ExportHistory: undefined;

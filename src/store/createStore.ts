@@ -19,6 +19,7 @@ export function createDependencies(services: AppServices): StoreDependencies {
     routeCache: new RouteCache(services.healthSource),
     thumbnailCache: createThumbnailCache(services.mediaLibrary),
     storageQueue: createLimit(1),
+    locationWriteQueue: createLimit(1),
   };
 }
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { HeartRateSample, Workout, WorkoutTotals } from '../domain/types';
 import { api } from './api';
 
-const healthApi = api.injectEndpoints({
+export const healthApi = api.injectEndpoints({
   endpoints: build => ({
     getTotals: build.query<WorkoutTotals, string>({
       query: workoutId => services => services.healthSource.getTotals(workoutId),

@@ -17,6 +17,8 @@ export interface StoreDependencies {
   thumbnailCache: ResourceCache<string>;
   /** Runs storage operations one at a time. */
   storageQueue: Limit;
+  /** Runs location writes, undos and their reconciliation one at a time. */
+  locationWriteQueue: Limit;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
