@@ -10,7 +10,7 @@ import { getActivityType } from './activityCodes';
 import { buildPauseIntervals, type Interval } from './pauseIntervals';
 
 /** Recording apps store 0 for a metric that they did not measure. */
-function keepPositive(value: number | null | undefined): number | null {
+function getMeasuredValue(value: number | null | undefined): number | null {
   return typeof value === 'number' && value > 0 ? value : null;
 }
 
@@ -20,10 +20,11 @@ function convertInterval({ startMs, endMs }: Interval): TimeRange {
 
 export function convertTotals(payload: TotalsPayload | null): WorkoutTotals {
   return {
-    distanceM: keepPositive(payload?.distanceM),
-    energyKcal: keepPositive(payload?.activeEnergyKcal) ?? keepPositive(payload?.totalEnergyKcal),
-    avgHr: keepPositive(payload?.avgHr),
-    maxHr: keepPositive(payload?.maxHr),
+    distanceM: getMeasuredValue(payload?.distanceM),
+    energyKcal:
+      getMeasuredValue(payload?.activeEnergyKcal) ?? getMeasuredValue(payload?.totalEnergyKcal),
+    avgHr: getMeasuredValue(payload?.avgHr),
+    maxHr: getMeasuredValue(payload?.maxHr),
   };
 }
 

@@ -2,15 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import MapView, { type Region } from 'react-native-maps';
 import type { MapViewProps } from '../../services/MapView';
-import type { NetworkMonitor } from '../../services/NetworkMonitor';
 import { GoogleMapLine } from './GoogleMapLine';
 import { GoogleMapMarker } from './GoogleMapMarker';
 import { buildMapPadding, buildPaddedCamera } from './mapCamera';
 import { FLAT_MAP_PROPS, MAP_STYLE_PROPS } from './mapStyles';
-
-interface GoogleMapViewProps extends MapViewProps {
-  networkMonitor: NetworkMonitor;
-}
 
 export function GoogleMapView({
   size,
@@ -20,19 +15,11 @@ export function GoogleMapView({
   attributionInsets,
   isInteractive,
   onTilesLoad,
-  networkMonitor,
-}: GoogleMapViewProps): ReactElement {
+}: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const padding = buildMapPadding(attributionInsets, size);
   const camera = buildPaddedCamera(region, size, padding);
   const [visibleWorldPerPoint, setVisibleWorldPerPoint] = useState(0);
-
-  async function handleMapLoad(): Promise<void> {
-    // iOS also reports the end of rendering when every tile failed.
-    if (Platform.OS !== 'ios' || (await networkMonitor.getNetworkType()) !== 'offline') {
-      onTilesLoad();
-    }
-  }
 
   function handleRegionChange({ longitudeDelta }: Region): void {
     // The difference is negative when the view spans the antimeridian.
@@ -59,7 +46,7 @@ export function GoogleMapView({
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       zoomTapEnabled={isInteractive}
-      onMapLoaded={handleMapLoad}
+      onMapLoaded={() => onTilesLoad()}
       onMarkerPress={handleMarkerPress}
       onRegionChangeComplete={handleRegionChange}
     >

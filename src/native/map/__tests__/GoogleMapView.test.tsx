@@ -82,14 +82,11 @@ it('returns a fixed iOS map to its camera after a marker press', () => {
   expect(mapHandle.animateCamera).toHaveBeenCalledWith(map.props.camera);
 });
 
-it.each([
-  ['wifi', 1],
-  ['offline', 0],
-])('with network %s reports loaded tiles %i times', async (networkType, expectedCount) => {
+it('reports loaded tiles', () => {
   const onTilesLoad = jest.fn();
-  renderMap({ onTilesLoad, networkMonitor: { getNetworkType: async () => networkType } });
+  renderMap({ onTilesLoad });
 
-  await screen.getByTestId('map').props.onMapLoaded();
+  fireEvent(screen.getByTestId('map'), 'mapLoaded');
 
-  expect(onTilesLoad).toHaveBeenCalledTimes(expectedCount);
+  expect(onTilesLoad).toHaveBeenCalledTimes(1);
 });

@@ -57,6 +57,6 @@ export function createNativeServices(
     shareService: createShareService(Share, platform),
     storage: createAsyncStorage(DATABASE_NAME),
     svgRasterizer: createSvgRasterizer(svgSurface, platform, fileStorage),
-    MapView: props => <GoogleMapView {...props} networkMonitor={networkMonitor} />,
+    MapView: GoogleMapView,
   };
 }
