@@ -39,21 +39,21 @@ function defineShot(
 function createShowcaseShots({ elapsedS }: SampleWorkout, hasLongClip = false): SampleShot[] {
   return [
     defineShot('before', -1, 'alpine-trail-portrait', 'correct'),
-    defineShot('missing-1', 24, 'alpine-trail', 'missing'),
+    defineShot('missing-1', 24, 'mountain-lake', 'missing'),
     defineShot('missing-2', 52, 'forest-stream', 'missing'),
     defineShot('wrong', 78, 'autumn-ridge', 'wrong'),
     defineShot('local-video', 101, 'trail-pan', 'correct', hasLongClip ? LONG_CLIP : {}),
-    defineShot('correct', 126, 'mountain-lake', 'correct'),
+    defineShot('correct', 126, 'osprey', 'correct'),
     defineShot('cloud-video', 163, 'lake-pan', 'missing', {
       isCloudOnly: true,
       originalBytes: 84_000_000,
     }),
-    defineShot('cloud-photo', 188, 'osprey-portrait', 'correct', {
+    defineShot('cloud-photo', 188, 'meadow-portrait', 'correct', {
       isCloudOnly: true,
       originalBytes: 6_200_000,
     }),
-    defineShot('estimated', 215, 'mountain-lake-portrait', 'missing'),
-    defineShot('read-only', 243, 'meadow', 'correct', { locationAccess: 'readOnly' }),
+    defineShot('estimated', 215, 'forest-stream-portrait', 'missing'),
+    defineShot('read-only', 243, 'alpine-trail', 'correct', { locationAccess: 'readOnly' }),
     defineShot('rotated-video', 272, 'ridge-rotated', 'missing'),
     defineShot('after', elapsedS / 60 + 1, 'summit-sunset', 'missing'),
   ];

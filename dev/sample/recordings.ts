@@ -4,6 +4,7 @@ import type { Course } from './courses';
 import { getMovingFraction, type Interval, type SampleWorkout } from './SampleWorkout';
 
 const POINT_INTERVAL_S = 5;
+const MIN_POINT_COUNT = 300;
 const HEART_RATE_INTERVAL_S = 10;
 const CLIMB_WINDOW_S = 120;
 const WARM_UP_S = 150;
@@ -20,7 +21,8 @@ function getLengthS(interval: Interval | undefined): number {
 export function generateRoute(sample: SampleWorkout, course: Course): RoutePoint[] {
   const { pause, gpsGap, pointCount } = sample.plan;
   const recordedS = sample.elapsedS - getLengthS(pause) - getLengthS(gpsGap);
-  const intervalS = pointCount ? recordedS / pointCount : POINT_INTERVAL_S;
+  const intervalS =
+    recordedS / (pointCount ?? Math.max(MIN_POINT_COUNT, recordedS / POINT_INTERVAL_S));
   const stepCount = Math.round(sample.elapsedS / intervalS);
   const points: RoutePoint[] = [];
   for (let step = 0; step <= stepCount; step++) {
@@ -55,8 +57,9 @@ export function generateHeartRate(sample: SampleWorkout): HeartRateSample[] {
     return [];
   }
   const sampleCount = Math.floor(sample.elapsedS / HEART_RATE_INTERVAL_S) + 1;
+  // The exponential keeps the lowest rates realistic after scaling to the maximum.
   const efforts = Array.from({ length: sampleCount }, (_, index) =>
-    getEffort(sample, index * HEART_RATE_INTERVAL_S),
+    Math.exp(getEffort(sample, index * HEART_RATE_INTERVAL_S)),
   );
   const meanEffort = efforts.reduce((sum, effort) => sum + effort) / sampleCount;
   const bpmPerEffort = (maxHr - avgHr) / (Math.max(...efforts) - meanEffort);
