@@ -15,5 +15,6 @@ export async function createPreviewApp(): Promise<ReactElement> {
   window.dispatchEvent(new Event('fakesready'));
   window.addEventListener('pagehide', () => saveDeviceState(services, scenario));
   await Promise.all(FONT_WEIGHTS.map(weight => document.fonts.load(`${weight} 1em Roboto`)));
+  performance.mark('app-launch');
   return <App services={services} />;
 }
