@@ -1,6 +1,6 @@
 import type { AssetSummaryPayload } from '../../native/specs/NativeMediaLibrary';
 
-const EXPORT_FILE_NAME_PREFIX = 'Pacepin-';
+export const EXPORT_FILE_NAME_PREFIX = 'Pacepin-';
 const SCREEN_CAPTURE_PATTERN = /(^|\/)screen[ _-]?(shot|record|capture)/i;
 
 /** Screenshots, screen recordings and the app's own exports never match a workout. */
