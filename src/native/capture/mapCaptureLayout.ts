@@ -1,4 +1,5 @@
 import type { Camera } from 'react-native-maps';
+import { clampNumber } from '../../domain/math';
 import type { MapRegion, Rect, Size } from '../../domain/types';
 import type { MapImage } from '../../services/MapTileSource';
 import { buildCamera, WORLD_WIDTH_AT_ZOOM_0 } from '../map/mapCamera';
@@ -12,6 +13,8 @@ export interface MapCaptureLayout {
 
 /** Holds Google's logo, with its margins, in the view's bottom-left corner. */
 const ATTRIBUTION_SIZE = { width: 120, height: 40 };
+/** Keeps the logo in the bottom quarter, which the native blank check ignores. */
+const MIN_VIEW_HEIGHT = ATTRIBUTION_SIZE.height * 4;
 /** Google has no satellite imagery beyond this zoom in much of the countryside. */
 const MAX_ZOOM = 18;
 
@@ -32,7 +35,11 @@ export function buildMapCaptureLayout(
   const height = width / aspectRatio;
   const viewSize = {
     width: Math.max(Math.ceil(width), ATTRIBUTION_SIZE.width),
-    height: Math.min(Math.ceil(height) + ATTRIBUTION_SIZE.height, Math.floor(windowSize.height)),
+    height: clampNumber(
+      Math.ceil(height) + ATTRIBUTION_SIZE.height,
+      MIN_VIEW_HEIGHT,
+      Math.floor(windowSize.height),
+    ),
   };
   const targetOffset = { x: (viewSize.width - width) / 2, y: (viewSize.height - height) / 2 };
   return {

@@ -108,4 +108,10 @@ describe('map capture layout', () => {
       expect(attributionRect.width).toBeLessThanOrEqual(imageSize.width);
     });
   });
+
+  it('keeps the logo in the bottom quarter, which the blank check ignores', () => {
+    assertForEveryCapture(({ attributionRect, imageSize }) => {
+      expect(attributionRect.y).toBeGreaterThanOrEqual(imageSize.height * 0.75);
+    });
+  });
 });
