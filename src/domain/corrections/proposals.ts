@@ -5,7 +5,7 @@ import { getCaptureTimeMs } from '../time';
 import type { Coordinate, MediaItem, Workout } from '../types';
 
 /** A location further than this from the route position is classified as `differs`. */
-export const MAX_AGREEING_DELTA_M = 50;
+const MAX_AGREEING_DELTA_M = 50;
 
 /** Tracks the write. The classification is separate and describes the item. */
 export type CorrectionStatus = 'proposed' | 'selected' | 'applied' | 'failed' | 'skipped';
@@ -31,6 +31,14 @@ export function getUsableLocation(
 ): Coordinate | null {
   const { lat = null, lon = null } = location ?? {};
   return lat !== null && lon !== null && isValidCoordinate(lat, lon) ? { lat, lon } : null;
+}
+
+export function getOldLocation({ oldLat, oldLon }: CorrectionProposal): Coordinate | null {
+  return getUsableLocation({ lat: oldLat, lon: oldLon });
+}
+
+export function getNewLocation({ newLat, newLon }: CorrectionProposal): Coordinate {
+  return { lat: newLat, lon: newLon };
 }
 
 /** One proposal for each writable item captured during the workout, in input order. */

@@ -14,8 +14,8 @@ export const { useGetInterruptedWritesQuery } = api.injectEndpoints({
 
 /** Restores the files that `getInterruptedWrites` lists from their backups. */
 export function recoverFiles(): AppThunk<Promise<WriteResult>> {
-  return async (dispatch, _getState, { services }) => {
-    const result = await services.mediaLibrary.recoverInterruptedWrites();
+  return async (dispatch, _getState, { services, locationWriteQueue }) => {
+    const result = await locationWriteQueue(() => services.mediaLibrary.recoverInterruptedWrites());
     dispatch(mediaLibraryChanged());
     return result;
   };

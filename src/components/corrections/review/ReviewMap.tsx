@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SelectableItem } from '../../../domain/corrections/review';
+import { createUniformInsets } from '../../../domain/mercator';
+import type { RouteTrack } from '../../../domain/route/track';
+import { useSelection } from '../../../store/corrections/useSelection';
+import { spacing } from '../../../theme/layout';
+import { useIsWideWindow } from '../../common/useIsWideWindow';
+import { PHOTO_PIN_SIZE } from '../../map/PhotoPin';
+import { RouteMap } from '../../map/RouteMap';
+import { buildReviewScene, buildSelectionMarkers } from './reviewScene';
+
+const COMPACT_PADDING = createUniformInsets(spacing.xl);
+const WIDE_PADDING = {
+  ...createUniformInsets(spacing.page),
+  top: PHOTO_PIN_SIZE.height + spacing.md,
+};
+
+export interface ReviewMapProps {
+  track: RouteTrack;
+  items: SelectableItem[];
+}
+
+export function ReviewMap({ track, items }: ReviewMapProps): ReactElement {
+  const isWide = useIsWideWindow();
+  const { checkedItems } = useSelection(items);
+  const scene = useMemo(() => buildReviewScene(track, items), [track, items]);
+  return (
+    <RouteMap
+      {...scene}
+      track={track}
+      markers={[...scene.markers, ...buildSelectionMarkers(checkedItems, isWide)]}
+      padding={isWide ? WIDE_PADDING : COMPACT_PADDING}
+      isInteractive={isWide}
+      style={styles.map}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
