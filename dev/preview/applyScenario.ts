@@ -91,6 +91,14 @@ function applyExportsScenario(
   overlayExporter.usesEncoderFallback = exports === 'encoderFallback';
 }
 
+function applyBillingScenario({ billing, networkMonitor }: FakeServices, scenario: Scenario): void {
+  const updateMode = (): void => {
+    billing.mode = networkMonitor.networkType === 'offline' ? 'offline' : scenario.billing;
+  };
+  updateMode();
+  networkMonitor.subscribe(updateMode);
+}
+
 export function applyScenario(
   services: FakeServices,
   scenario: Scenario,
@@ -100,11 +108,11 @@ export function applyScenario(
   applyPhotosScenario(services, scenario, answered.photos);
   applyWritesScenario(services, scenario);
   applyExportsScenario(services, scenario);
+  applyBillingScenario(services, scenario);
   for (const service of [services.healthSource, services.mediaLibrary]) {
     service.delayMs = scenario.latency === 'slow' ? SLOW_CALL_MS : 0;
     service.isRecordingCalls = scenario.library !== 'large';
   }
-  services.billing.mode = scenario.network === 'offline' ? 'offline' : scenario.billing;
   services.storage.errors = {
     setItem: scenario.storage === 'full' ? 'storageFull' : undefined,
     getMany: scenario.storage === 'unreadable' ? 'unknown' : undefined,
