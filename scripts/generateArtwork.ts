@@ -15,8 +15,8 @@ const WATER_HEIGHT = -0.98;
 const SEED = 11;
 
 const LAKES = [
-  { x: 52, y: 26, radius: 36 },
-  { x: 118, y: -178, radius: 30 },
+  { x: 56, y: 26, radius: 32 },
+  { x: 136, y: -168, radius: 22 },
   { x: -290, y: 150, radius: 46 },
 ];
 
@@ -27,36 +27,40 @@ const WAYPOINTS = [
   [112, 76], [72, 94], [26, 84],
 ].map(([x, y]) => ({ x, y })); // prettier-ignore
 const STEPS_PER_LEG = 4;
-const STOP_WAYPOINT_INDEXES = [3, 8, 13];
+const STOP_WAYPOINT_INDEXES = [2, 8, 13];
 
 let randomState = SEED;
 const getNoise = createNoise2D(() => (randomState = (randomState * 48271) % 2147483647) / 2 ** 31);
 
 function computeHeight(x: number, y: number): number {
-  const hills = 0.72 * getNoise(x / 330, y / 330) + 0.2 * getNoise(x / 120 + 9, y / 120);
+  const hills =
+    0.72 * getNoise(x / 300 + 1.1, y / 300 + 0.7) + 0.2 * getNoise(x / 120 + 9, y / 120);
   const roughness = 0.05 * getNoise(x / 45, y / 45 + 9);
   const landHeight = Math.max(hills, -0.8) + roughness;
   return LAKES.reduce((height, lake) => {
-    const shoreScale = 1 + 0.22 * getNoise(x / 50 + 20, y / 50);
+    const shoreScale = 1 + 0.3 * getNoise(x / 50 + 20, y / 50);
     const distance = (Math.hypot(x - lake.x, (y - lake.y) * 0.8) * shoreScale) / lake.radius;
     const basinWeight = 1 / (1 + (distance / 1.9) ** 3);
     return height + (WATER_HEIGHT - 0.3 + 0.12 * distance - height) * basinWeight;
   }, landHeight);
 }
 
-function formatPoint({ x, y }: Point): string {
-  return `${Math.round(x * 2) / 2} ${Math.round(y * 2) / 2}`;
-}
-
-/** Quadratic curves between the midpoints of the polyline's segments. */
-function buildSmoothPath(points: Point[]): string {
-  const curves = points.slice(1, -1).map((point, index) => {
-    const next = points[index + 2];
-    const midpoint = { x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 };
-    return `${formatPoint(point)} ${formatPoint(midpoint)}`;
+/** Quadratic curves between the midpoints of the polyline's segments, in relative coordinates. */
+function buildSmoothPath(exactPoints: Point[]): string {
+  const points = exactPoints.map(({ x, y }) => ({ x: Math.round(x), y: Math.round(y) }));
+  const formatOffset = (from: Point, to: Point): string => `${to.x - from.x} ${to.y - from.y}`;
+  const findMidpoint = (index: number): Point => ({
+    x: (points[index].x + points[index + 1].x) / 2,
+    y: (points[index].y + points[index + 1].y) / 2,
   });
-  const end = formatPoint(points[points.length - 1]);
-  return `M${formatPoint(points[0])}Q${curves.join(' ')}L${end}`;
+  const midpoints = points.slice(1).map((_, index) => findMidpoint(index));
+  const curves = midpoints.slice(1).map((to, index) => {
+    const from = midpoints[index];
+    return `${formatOffset(from, points[index + 1])} ${formatOffset(from, to)}`;
+  });
+  const [start, end] = [points[0], points[points.length - 1]];
+  const lead = `M${start.x} ${start.y}l${formatOffset(start, midpoints[0])}`;
+  return `${lead}q${curves.join(' ')}L${end.x} ${end.y}`.replace(/ -/g, '-');
 }
 
 /** The outline of the area in which `values` is at least `threshold`. */
@@ -66,7 +70,7 @@ function buildContourPath(values: number[], threshold: number): string {
   return coordinates
     .flat()
     .map(ring => ring.map(([x, y]) => ({ x: toTerrain(x), y: toTerrain(y) })))
-    .map(ring => simplify(ring, 0.9, true))
+    .map(ring => simplify(ring, 1.2, true))
     .filter(ring => ring.length > 5)
     .map(buildSmoothPath)
     .join('');
@@ -78,7 +82,7 @@ function buildRoutePoints(): Point[] {
     return Array.from({ length: STEPS_PER_LEG }, (_, step) => {
       const x = from.x + ((to.x - from.x) * step) / STEPS_PER_LEG;
       const y = from.y + ((to.y - from.y) * step) / STEPS_PER_LEG;
-      const amplitude = step === 0 ? 0 : 4.5;
+      const amplitude = step === 0 ? 0 : 6.5;
       return {
         x: x + amplitude * getNoise(x / 22, y / 22),
         y: y + amplitude * getNoise(x / 22 + 40, y / 22),

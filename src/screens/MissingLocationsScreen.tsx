@@ -9,6 +9,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../components/common/Scr
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { LoadingView, StatusContent } from '../components/common/StatusView';
+import { useListPadding } from '../components/common/useListPadding';
 import { LoadFailureNotice } from '../components/workouts/HealthNotices';
 import { HeroCard } from '../components/workouts/HeroCard';
 import { MediaNotice } from '../components/workouts/MediaNotice';
@@ -25,12 +26,13 @@ import {
   selectMissingTallies,
 } from '../store/workouts/mediaIndexSelectors';
 import { colors } from '../theme/colors';
-import { sizes, spacing } from '../theme/layout';
+import { spacing } from '../theme/layout';
 
 export function MissingLocationsScreen({
   navigation,
 }: ScreenPropsOf<'MissingLocations'>): ReactElement {
   useMediaIndexing();
+  const listPadding = useListPadding();
   const tallies = useAppSelector(selectMissingTallies);
   const startReview = (startIndex: number): void => {
     const reviewQueue = tallies.slice(startIndex).map(({ workout }) => workout.id);
@@ -43,17 +45,15 @@ export function MissingLocationsScreen({
         <EmptyReview onDone={navigation.goBack} />
       ) : (
         <>
-          <View style={styles.column}>
-            <FlashList
-              data={tallies}
-              keyExtractor={({ workout }) => workout.id}
-              renderItem={({ item, index }) => (
-                <MissingLocationsRow {...item} onPress={() => startReview(index)} />
-              )}
-              ListHeaderComponent={ReviewSummary}
-              contentContainerStyle={styles.content}
-            />
-          </View>
+          <FlashList
+            data={tallies}
+            keyExtractor={({ workout }) => workout.id}
+            renderItem={({ item, index }) => (
+              <MissingLocationsRow {...item} onPress={() => startReview(index)} />
+            )}
+            ListHeaderComponent={ReviewSummary}
+            contentContainerStyle={{ ...listPadding, paddingBottom: spacing.sm }}
+          />
           <ScreenFooter>
             <Button
               label={`Review ${formatCount(tallies.length, 'workout')}`}
@@ -121,8 +121,6 @@ function EmptyReview({ onDone }: { onDone: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   summary: { gap: spacing.sm, paddingVertical: spacing.sm },
   section: { paddingTop: spacing.sm },
   status: { paddingTop: spacing.page },

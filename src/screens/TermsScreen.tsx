@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { DocumentView } from '../components/settings/DocumentView';
+import { buildTermsSections } from '../components/settings/termsSections';
+import { usePlatformNames } from '../components/settings/usePlatformNames';
 
 export function TermsScreen(): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="Terms" />
-    </Screen>
+    <DocumentView
+      title="Terms of use"
+      headline="The terms, in plain words"
+      summary="These apply when you use Pacepin or buy Pacepin Pro."
+      sections={buildTermsSections(usePlatformNames())}
+    />
   );
 }

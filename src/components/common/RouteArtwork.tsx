@@ -9,6 +9,8 @@ import { spacing } from '../../theme/layout';
 import { useLayoutSize } from './useLayoutSize';
 import { useSvgId } from './useSvgId';
 
+/** Each contour adds a thin layer of it, so higher ground is lighter. */
+const TERRAIN_FILL = '#2F4740';
 const FADE_LENGTH = 90;
 const MIN_ROUTE_SCALE = 0.3;
 const MAX_ROUTE_SCALE = 1.7;
@@ -99,11 +101,11 @@ const Terrain = memo(function TerrainGroup(): ReactElement {
         <Path
           key={index}
           d={path}
-          fill={colors.action}
-          fillOpacity={0.009}
+          fill={TERRAIN_FILL}
+          fillOpacity={0.07}
           fillRule="evenodd"
           stroke={colors.action}
-          strokeOpacity={index % INDEX_CONTOUR_INTERVAL === 0 ? 0.2 : 0.09}
+          strokeOpacity={index % INDEX_CONTOUR_INTERVAL === 0 ? 0.24 : 0.12}
           strokeWidth={0.9}
         />
       ))}
