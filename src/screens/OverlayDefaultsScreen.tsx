@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { DefaultsEditor } from '../components/overlay/DefaultsEditor';
+import { PrefsLoader } from '../components/overlay/PrefsLoader';
+import { saveDefaultPrefs } from '../store/overlay/prefs';
+
+const TITLE = 'Overlay defaults';
 
 export function OverlayDefaultsScreen(): ReactElement {
   return (
-    <Screen>
-      <ScreenHeader title="OverlayDefaults" />
-    </Screen>
+    <PrefsLoader title={TITLE} savePrefs={saveDefaultPrefs}>
+      {editablePrefs => <DefaultsEditor title={TITLE} {...editablePrefs} />}
+    </PrefsLoader>
   );
 }

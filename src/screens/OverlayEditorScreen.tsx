@@ -1,11 +1,34 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { RoutedWorkoutLoader } from '../components/common/WorkoutLoader';
+import { EntryLoader } from '../components/overlay/EntryLoader';
+import { OverlayEditor } from '../components/overlay/OverlayEditor';
+import { PrefsLoader } from '../components/overlay/PrefsLoader';
+import type { ScreenPropsOf } from '../navigation/types';
+import { saveEditorPrefs } from '../store/overlay/prefs';
 
-export function OverlayEditorScreen(): ReactElement {
+const TITLE = 'Overlay';
+
+export function OverlayEditorScreen({ route }: ScreenPropsOf<'OverlayEditor'>): ReactElement {
+  const { workoutId, assetId } = route.params;
   return (
-    <Screen>
-      <ScreenHeader title="OverlayEditor" />
-    </Screen>
+    <PrefsLoader title={TITLE} savePrefs={saveEditorPrefs}>
+      {editablePrefs => (
+        <RoutedWorkoutLoader workoutId={workoutId} title={TITLE}>
+          {({ workout, track }) => (
+            <EntryLoader workout={workout} assetId={assetId} title={TITLE}>
+              {entry => (
+                <OverlayEditor
+                  title={TITLE}
+                  workout={workout}
+                  track={track}
+                  entry={entry}
+                  {...editablePrefs}
+                />
+              )}
+            </EntryLoader>
+          )}
+        </RoutedWorkoutLoader>
+      )}
+    </PrefsLoader>
   );
 }

@@ -58,7 +58,6 @@ function VideoPlayer({ uri, playback, onError }: VideoPlayerProps): ReactElement
   return (
     <Video
       ref={videoRef}
-      testID="video-player"
       source={source}
       paused={!isPlaying}
       resizeMode="contain"

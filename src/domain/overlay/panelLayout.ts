@@ -1,0 +1,122 @@
+import { splitIntoChunks } from '../collections';
+import type { Point, Size } from '../types';
+import { createLayer, type OverlayLayer, type PanelLabel } from './layers';
+import { SHADOW_EXTENT } from './mapMetrics';
+import {
+  BRAND_ICON_ADVANCE,
+  BRAND_NAME,
+  FONT_SIZES,
+  estimateLabelWidth,
+  estimateQuantityWidth,
+  estimateTextWidth,
+} from './panelText';
+import type { OverlayShape } from './prefs';
+import type { MetricSeries } from './readings';
+import { expandRect } from './rects';
+
+const PADDING = 96;
+const BRAND_ONLY_PADDING = 58;
+const COLUMN_GAP = 44;
+const LABEL_GAP = 40;
+const ROW_GAP = 84;
+const BRAND_GAP = 92;
+/** The height of digits and capitals, in ems. */
+const CAP_HEIGHT = 0.72;
+/** A value's layer reaches this far above and below its baseline, in ems. */
+const ASCENT = 0.84;
+const DESCENT = 0.24;
+const SIDE_BEARING = 8;
+
+const CORNER_RADII: Record<OverlayShape, number> = { rectangle: 0, rounded: 140, circle: 170 };
+
+/** The card that holds the metrics and the brand mark. */
+export interface PanelLayout {
+  /** Constant over the clip, and zero when there is nothing to show. */
+  size: Size;
+  layers: OverlayLayer[];
+}
+
+interface Cell {
+  series: MetricSeries;
+  label: string;
+  fontSize: number;
+  unitFontSize: number;
+  valueWidths: number[];
+  width: number;
+}
+
+/** The first metric is the headline. The rest follow in rows of two. */
+export function layoutPanel(
+  allSeries: MetricSeries[],
+  hasBrand: boolean,
+  shape: OverlayShape,
+): PanelLayout {
+  if (allSeries.length === 0 && !hasBrand) {
+    return { size: { width: 0, height: 0 }, layers: [] };
+  }
+  const cells = allSeries.map((series, index) => measureCell(series, index === 0));
+  const gridRows = splitIntoChunks(cells.slice(1), 2);
+  const fullRows = gridRows.filter(row => row.length === 2);
+  const secondColumnX = Math.max(0, ...fullRows.map(row => row[0].width)) + COLUMN_GAP;
+  const padding = cells.length > 0 ? PADDING : BRAND_ONLY_PADDING;
+  const labels: PanelLabel[] = [];
+  const valueLayers: OverlayLayer[][] = [];
+  let contentWidth = 0;
+  let baselineY = padding;
+
+  (cells.length > 0 ? [[cells[0]], ...gridRows] : []).forEach((row, rowIndex) => {
+    const labelY = baselineY + (rowIndex > 0 ? ROW_GAP : 0) + FONT_SIZES.label * CAP_HEIGHT;
+    baselineY = labelY + LABEL_GAP + row[0].fontSize * CAP_HEIGHT;
+    row.forEach((cell, columnIndex) => {
+      const x = padding + columnIndex * secondColumnX;
+      labels.push({ text: cell.label, origin: { x, y: labelY } });
+      valueLayers.push(buildValueLayers(cell, { x, y: baselineY }));
+      contentWidth = Math.max(contentWidth, columnIndex * secondColumnX + cell.width);
+    });
+  });
+  if (hasBrand) {
+    baselineY += (cells.length > 0 ? BRAND_GAP : 0) + FONT_SIZES.brand * CAP_HEIGHT;
+    const brandWidth = BRAND_ICON_ADVANCE + estimateTextWidth(BRAND_NAME, FONT_SIZES.brand);
+    contentWidth = Math.max(contentWidth, brandWidth);
+  }
+
+  // Estimated widths exceed the drawn ones, which supplies the rest of the right padding.
+  const size = { width: contentWidth + 1.5 * padding, height: baselineY + padding };
+  const card = {
+    kind: 'panel' as const,
+    size,
+    cornerRadius: Math.min(CORNER_RADII[shape], size.height / 2),
+    labels,
+    brandOrigin: hasBrand ? { x: padding, y: baselineY } : null,
+  };
+  const cardLayer = createLayer('panel', card, expandRect({ x: 0, y: 0, ...size }, SHADOW_EXTENT));
+  return { size, layers: [cardLayer, ...valueLayers.flat()] };
+}
+
+function measureCell(series: MetricSeries, isHeadline: boolean): Cell {
+  const label = series.label.toUpperCase();
+  const fontSize = isHeadline ? FONT_SIZES.headline : FONT_SIZES.value;
+  const unitFontSize = isHeadline ? FONT_SIZES.headlineUnit : FONT_SIZES.valueUnit;
+  const valueWidths = series.values.map(({ quantity }) =>
+    estimateQuantityWidth(quantity, fontSize, unitFontSize),
+  );
+  const width = valueWidths.reduce((a, b) => Math.max(a, b), estimateLabelWidth(label));
+  return { series, label, fontSize, unitFontSize, valueWidths, width };
+}
+
+function buildValueLayers(cell: Cell, origin: Point): OverlayLayer[] {
+  const { series, fontSize, unitFontSize, valueWidths } = cell;
+  return series.values.map(({ startS, quantity }, index) =>
+    createLayer(
+      `${series.metric}-${startS}`,
+      { kind: 'value', quantity, origin, fontSize, unitFontSize },
+      {
+        x: origin.x - SIDE_BEARING,
+        y: origin.y - fontSize * ASCENT,
+        width: valueWidths[index] + 2 * SIDE_BEARING,
+        height: fontSize * (ASCENT + DESCENT),
+      },
+      { startS, endS: series.values[index + 1]?.startS ?? null },
+    ),
+  );
+}
