@@ -28,6 +28,20 @@ export function settlePendingBatches(): AppThunk {
   };
 }
 
+/** The items whose last write is still unconfirmed after `settlePendingBatches`. */
+export function listUnsettledAssetIds(): AppThunk<Promise<Set<string>>> {
+  return async dispatch => {
+    const batches = await dispatch(loadValues(pendingBatchFormat));
+    const entries = await Promise.all(batches.map(batch => dispatch(loadEntries(batch.id))));
+    return new Set(
+      entries
+        .flat()
+        .filter(isInFlight)
+        .map(entry => entry.assetId),
+    );
+  };
+}
+
 function resolveInFlightEntries(batch: CorrectionBatch): AppThunk {
   return async (dispatch, _getState, { services }) => {
     for (const page of await dispatch(loadPages(batch.id))) {

@@ -13,8 +13,8 @@ import {
   toStoredLocation,
   type ReadResult,
 } from './locationReadings';
-import { settlePendingBatches } from './reconciliation';
-import type { ItemOutcome, WriteJob, WriteReport, WriteTask } from './writeTypes';
+import { listUnsettledAssetIds, settlePendingBatches } from './reconciliation';
+import type { ItemOutcome, PageTasks, WriteJob, WriteReport, WriteTask } from './writeTypes';
 
 /**
  * Runs one apply or undo, after any earlier one. It rejects only before its first write, when the
@@ -59,6 +59,7 @@ function writeChunks(job: WriteJob, assetIds: string[], report: WriteReport): Ap
       report.isCancelled = true;
       return;
     }
+    const unsettledIds = await dispatch(listUnsettledAssetIds());
     await dispatch(updateRecord(pendingBatchFormat, job.batch.id, () => job.batch));
     for (const { pageIndex, tasks } of job.pages) {
       for (const chunk of splitIntoChunks(tasks, mediaLibrary.capabilities.writeChunkSize)) {
@@ -66,7 +67,7 @@ function writeChunks(job: WriteJob, assetIds: string[], report: WriteReport): Ap
           report.isCancelled = true;
           return;
         }
-        await dispatch(writeChunk(job, pageIndex, chunk, report));
+        await dispatch(writeChunk(job, { pageIndex, tasks: chunk }, unsettledIds, report));
         dispatch(writeProgressed(report.outcomes.length));
       }
     }
@@ -76,13 +77,13 @@ function writeChunks(job: WriteJob, assetIds: string[], report: WriteReport): Ap
 /** Reads, journals, writes, reads back and journals again, in that order. */
 function writeChunk(
   job: WriteJob,
-  pageIndex: number,
-  tasks: WriteTask[],
+  { pageIndex, tasks }: PageTasks,
+  unsettledIds: Set<string>,
   report: WriteReport,
 ): AppThunk {
   return async (dispatch, _getState, { services: { mediaLibrary } }) => {
     const readings = await mediaLibrary.readLocations(tasks.map(task => task.assetId));
-    const { entries, outcomes } = planChunk(tasks, readings);
+    const { entries, outcomes } = planChunk(tasks, readings, unsettledIds);
     report.outcomes.push(...outcomes);
     if (entries.length === 0) {
       return;
@@ -110,12 +111,18 @@ function writeChunk(
 function planChunk(
   tasks: WriteTask[],
   readings: ReadResult[],
+  unsettledIds: Set<string>,
 ): { entries: JournalEntry[]; outcomes: ItemOutcome[] } {
   const entries: JournalEntry[] = [];
   const outcomes: ItemOutcome[] = [];
   readings.forEach((reading, index) => {
     if (reading.status === 'failed') {
       outcomes.push(reading);
+      return;
+    }
+    if (unsettledIds.has(reading.assetId)) {
+      // A new write would hide whether the earlier one happened.
+      outcomes.push({ status: 'failed', assetId: reading.assetId, errorCode: 'interrupted' });
       return;
     }
     const plan = tasks[index].planEntry(toStoredLocation(reading));

@@ -27,10 +27,16 @@ export interface WriteTask {
   planEntry: (current: StoredLocation) => JournalEntry | SkipReason;
 }
 
+/** Tasks whose entries are stored in one journal page. */
+export interface PageTasks {
+  pageIndex: number;
+  tasks: WriteTask[];
+}
+
 /** What differs between an apply and an undo. */
 export interface WriteJob {
   kind: WriteKind;
   batch: CorrectionBatch;
-  pages: { pageIndex: number; tasks: WriteTask[] }[];
+  pages: PageTasks[];
   writeEntries: (entries: JournalEntry[]) => Promise<WriteResult>;
 }
