@@ -106,8 +106,11 @@ export interface MediaLibrary {
    * `localCaptureTime` can be 26 hours from its true instant, so callers widen `range`.
    */
   listAssets(range: TimeRange): Promise<MediaSummary[]>;
-  /** Reads each file on Android. Deleted items are omitted. */
-  getAssets(assetIds: string[]): Promise<MediaItem[]>;
+  /**
+   * Reads each file on Android. Deleted items are omitted. A caller that uses `cameraKey` sets
+   * `includeCamera`, which reads each local file on iOS too; otherwise the key can be the pixel size.
+   */
+  getAssets(assetIds: string[], options?: { includeCamera: boolean }): Promise<MediaItem[]>;
   /** Resolves with the URI of a cached image whose short edge is about `sizePx`. */
   getThumbnail(assetId: string, sizePx: number): Promise<string>;
   getPreview(assetId: string, options: { allowNetwork: boolean }): Promise<MediaPreview>;

@@ -82,7 +82,8 @@ export interface Spec extends TurboModule {
   manageSelection(): Promise<void>;
   /** On Android the result also has the photos with no `DATE_TAKEN` and an EXIF time near the range. */
   listAssets(startMs: number, endMs: number): Promise<AssetSummaryPayload[]>;
-  getAssets(assetIds: string[]): Promise<AssetPayload[]>;
+  /** iOS leaves `cameraMake` and `cameraModel` null unless `includeCamera` is set. */
+  getAssets(assetIds: string[], includeCamera: boolean): Promise<AssetPayload[]>;
   getThumbnail(assetId: string, sizePx: number): Promise<string>;
   getPreview(assetId: string, allowNetwork: boolean): Promise<PreviewPayload>;
   getOriginalInfo(assetId: string): Promise<OriginalInfoPayload>;
