@@ -45,7 +45,11 @@ export function subscribeToDevice(): AppThunk<Unsubscribe> {
       services.mediaLibrary.subscribe(() => dispatch(mediaLibraryChanged())),
       services.networkMonitor.subscribe(networkType => dispatch(deviceStateRead({ networkType }))),
     ];
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    return () => {
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      // Cancels the cache's expiry timers.
+      dispatch(api.util.resetApiState());
+    };
   };
 }
 
