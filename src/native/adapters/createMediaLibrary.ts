@@ -65,8 +65,8 @@ export function createMediaLibrary(
     openSettings: () => Linking.openSettings(),
 
     listAssets: range => listAssets(module, platform, range),
-    getAssets: async assetIds =>
-      (await module.getAssets(assetIds))
+    getAssets: async (assetIds, options) =>
+      (await module.getAssets(assetIds, options?.includeCamera ?? false))
         .map(payload => convertAsset(payload, platform))
         .filter(item => item !== null),
     getThumbnail: (assetId, sizePx) => module.getThumbnail(assetId, Math.round(sizePx)),

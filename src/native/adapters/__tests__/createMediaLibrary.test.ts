@@ -42,6 +42,17 @@ describe('listing', () => {
 
     expect(items.map(({ assetId }) => assetId)).toEqual(['asset-1']);
   });
+
+  it.each([
+    [undefined, false],
+    [{ includeCamera: true }, true],
+  ])('with options %j passes includeCamera %p', async (options, expected) => {
+    const getAssets = jest.fn(async () => []);
+
+    await createMediaLibrary({ getAssets }, 'ios', {}).getAssets(['asset-1'], options);
+
+    expect(getAssets).toHaveBeenCalledWith(['asset-1'], expected);
+  });
 });
 
 describe('locations', () => {
