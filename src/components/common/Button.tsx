@@ -42,7 +42,8 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const { fill, content } = VARIANTS[variant];
+  const isFilled = VARIANTS[variant].fill !== colors.transparent;
+  const { fill, content } = VARIANTS[isDisabled && isFilled ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '../../domain/format/quantities';
 import { colors } from '../../theme/colors';
-import { typography } from '../../theme/typography';
+import { spacing } from '../../theme/layout';
 import { AppText } from './AppText';
 
 export interface QuantityTextProps {
@@ -12,20 +12,17 @@ export interface QuantityTextProps {
 /** A large figure with a small unit. */
 export function QuantityText({ quantity: { value, unit } }: QuantityTextProps): ReactElement {
   return (
-    <AppText variant="figure">
-      {value}
+    <View style={styles.line}>
+      <AppText variant="figure">{value}</AppText>
       {unit !== '' && (
-        <AppText
-          variant="captionStrong"
-          color={colors.body}
-          style={styles.unit}
-        >{` ${unit}`}</AppText>
+        <AppText variant="captionStrong" color={colors.body}>
+          {unit}
+        </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Android applies a nested text's line height to the whole line.
-  unit: { lineHeight: typography.figure.lineHeight },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

@@ -34,13 +34,13 @@ export function DetailHero({
 }: DetailHeroProps): ReactElement {
   const navigation = useNavigation();
   const topInset = useSafeAreaInsets().top;
-  const minHeight = topInset + clampNumber(useWindowDimensions().height * 0.31, 220, 420);
+  const minHeight = topInset + clampNumber(useWindowDimensions().height * 0.295, 220, 420);
   const [size, handleLayout] = useLayoutSize();
   const notice = useRouteNotice(workout.id, route);
   const padding = {
-    top: topInset + PHOTO_PIN_SIZE.height + spacing.sm,
+    top: topInset + PHOTO_PIN_SIZE.height - spacing.sm,
     right: spacing.page,
-    bottom: spacing.section,
+    bottom: spacing.xxl,
     left: spacing.page,
   };
   return (

@@ -5,11 +5,11 @@ import { interpolateProfile, type ProfilePoint } from '../../domain/profiles';
 import { buildPolylinePath } from '../../domain/svgPath';
 import type { Point } from '../../domain/types';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
 import { SectionHeader } from '../common/SectionHeader';
 import { useLayoutSize } from '../common/useLayoutSize';
+import { useSvgId } from '../common/useSvgId';
 
-const CHART_HEIGHT = 60;
+const CHART_HEIGHT = 52;
 const SELECTED_RADIUS = 6;
 const INSET = SELECTED_RADIUS + 1;
 
@@ -104,7 +104,7 @@ const ProfileLine = memo(function ProfileLineSvg({
   const getPoint = createScale(profile, minValueSpan, width);
   const points = profile.map(({ fraction }) => getPoint(fraction));
   const linePath = buildPolylinePath(points);
-  const gradientId = `profileFill${color.slice(1)}`;
+  const gradientId = useSvgId();
   return (
     <>
       <Defs>
@@ -156,7 +156,7 @@ function createScale(
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, flexBasis: 280, gap: spacing.xs },
+  chart: { flexGrow: 1, flexBasis: 280 },
   plot: { height: CHART_HEIGHT },
   drawing: { position: 'absolute', pointerEvents: 'none' },
 });

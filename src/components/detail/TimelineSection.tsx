@@ -4,16 +4,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMediaCount } from '../../domain/format/text';
-import { requestMediaAccess, updateMediaSelection } from '../../store/access';
 import { selectMediaStatus } from '../../store/deviceSlice';
-import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import type { TimelineState } from '../../store/mediaQueries';
 import { spacing } from '../../theme/layout';
 import { Banner } from '../common/Banner';
 import { describeError } from '../common/errorMessages';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
-import { useFailureToast } from '../common/ToastProvider';
+import { usePermissionActions } from '../common/usePermissionActions';
 import {
   PAGER_HEIGHT,
   PAGER_THUMBNAIL_SIZE,
@@ -49,12 +48,8 @@ export function TimelineSection({ timeline, ...pagerProps }: TimelineSectionProp
 
 /** What to show for a timeline that has no entries. */
 export function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {
-  const dispatch = useAppDispatch();
-  const { mediaLibrary } = useServices();
   const { access } = useAppSelector(selectMediaStatus);
-  const reportFailure = useFailureToast();
-  const runAccessTask = (task: Promise<void>): void =>
-    reportFailure(task, 'Couldn’t change photo access.');
+  const { requestMedia, openMediaSettings, manageSelection } = usePermissionActions();
 
   switch (timeline.status) {
     case 'loading':
@@ -84,9 +79,9 @@ export function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): 
             access === 'denied'
               ? {
                   label: 'Open Settings',
-                  onPress: () => runAccessTask(mediaLibrary.openSettings()),
+                  onPress: openMediaSettings,
                 }
-              : { label: 'Continue', onPress: () => runAccessTask(dispatch(requestMediaAccess())) }
+              : { label: 'Continue', onPress: requestMedia }
           }
         />
       );
@@ -97,7 +92,7 @@ export function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): 
           message="None of the photos you shared with Pacepin were taken during this workout."
           action={{
             label: 'Manage',
-            onPress: () => runAccessTask(dispatch(updateMediaSelection())),
+            onPress: manageSelection,
           }}
         />
       ) : (

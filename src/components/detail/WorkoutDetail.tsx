@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clampNumber } from '../../domain/math';
 import type { Workout } from '../../domain/types';
 import { useTimeline } from '../../store/mediaQueries';
 import { useWorkoutRoute } from '../../store/useWorkoutRoute';
@@ -41,6 +47,14 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
     [navigation, workout.id],
   );
 
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.value = event.contentOffset.y;
+  });
+  const backdropOpacity = useAnimatedStyle(() => ({
+    opacity: clampNumber(scrollOffset.value / spacing.page, 0, 1),
+  }));
+
   const isWide = (size?.width ?? 0) >= WIDE_LAYOUT_MIN_WIDTH;
   const areActionsFixed = height / fontScale >= FIXED_ACTIONS_MIN_HEIGHT;
   const timelineProps = { selection, labels, onOpenViewer: openViewer };
@@ -60,7 +74,7 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
       onLayout={handleLayout}
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={styles.scrollContent}>
         <DetailHero {...timelineProps} workout={workout} route={route} hasBackButton={!isPane} />
         <View style={styles.sections}>
           <DetailSummary workout={workout} track={track} isWide={isWide} />
@@ -68,7 +82,8 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
           <DetailCharts workout={workout} track={track} selection={selection} />
         </View>
         {!areActionsFixed && actions}
-      </ScrollView>
+      </Animated.ScrollView>
+      <Animated.View style={[styles.statusBarBackdrop, { height: insets.top }, backdropOpacity]} />
       {areActionsFixed && actions}
     </View>
   );
@@ -77,7 +92,15 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   scrollContent: { flexGrow: 1 },
-  sections: { gap: spacing.md, padding: spacing.lg },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
   actions: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -8,7 +8,7 @@ const NO_ENTRIES: TimelineEntry[] = [];
 
 export interface TimelineSelection {
   entries: TimelineEntry[];
-  /** The first entry until the user picks one. */
+  /** Until the user picks an entry, the first one taken during the workout. */
   selectedIndex: number;
   selectedEntry: TimelineEntry | undefined;
   selectAsset: (assetId: string) => void;
@@ -18,10 +18,12 @@ export function useTimelineSelection(timeline: TimelineState): TimelineSelection
   const dispatch = useAppDispatch();
   const openAssetId = useAppSelector(selectOpenAssetId);
   const entries = timeline.status === 'ready' ? timeline.entries : NO_ENTRIES;
-  const selectedIndex = Math.max(
-    entries.findIndex(entry => entry.item.assetId === openAssetId),
+  const openIndex = entries.findIndex(entry => entry.item.assetId === openAssetId);
+  const defaultIndex = Math.max(
+    entries.findIndex(entry => entry.phase === 'during'),
     0,
   );
+  const selectedIndex = openIndex === -1 ? defaultIndex : openIndex;
   const selectAsset = useCallback(
     (assetId: string) => {
       dispatch(assetSelected(assetId));
