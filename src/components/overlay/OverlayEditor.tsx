@@ -9,6 +9,7 @@ import { useServices } from '../../store/hooks';
 import { useGetOriginalInfoQuery } from '../../store/overlay/originalQueries';
 import { useMediaPreview } from '../../store/overlay/useMediaPreview';
 import { useOverlayContent } from '../../store/overlay/useOverlayContent';
+import { useThumbnail } from '../../store/thumbnails';
 import { colors } from '../../theme/colors';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -47,6 +48,7 @@ export function OverlayEditor(props: OverlayEditorProps): ReactElement {
   const outputSize = useMemo(() => getOutputSize(item, capabilities), [item, capabilities]);
   const playback = usePlayback(durationS);
   const previewState = useMediaPreview(item.assetId, isVideo);
+  const { value: thumbnailUri } = useThumbnail(item.assetId);
   const { currentData: original } = useGetOriginalInfoQuery(item.assetId);
   const heartRate = useGetHeartRateQuery(workout.id, {
     skip: !prefs.metrics.includes('heartRate'),
@@ -92,6 +94,7 @@ export function OverlayEditor(props: OverlayEditorProps): ReactElement {
               playback={playback}
               onPositionChange={onChange}
               badge={cloudBadge}
+              ambientImageUri={thumbnailUri}
             >
               <PreviewMedia state={previewState} isVideo={isVideo} playback={playback} />
             </OverlayPreview>

@@ -59,7 +59,7 @@ export type ExportOutcome =
   | FailedExport
   | Cancelled
   | DownloadBlocked
-  /** Pro ended, and the workout has no free unlock. */
+  /** The user has neither Pro nor a free unlock of the workout. */
   | { status: 'locked' };
 
 /**

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../../store/hooks';
+import { selectNetworkType } from '../../../store/deviceSlice';
+import { useAppSelector, useServices } from '../../../store/hooks';
 import type { ExportOutcome } from '../../../store/overlay/exportOverlay';
+import { useGetOriginalInfoQuery } from '../../../store/overlay/originalQueries';
 import { useToast } from '../../common/ToastProvider';
 import { useExportGate } from '../../unlocks/useExportGate';
 import { describeSavedExport } from './exportMessages';
@@ -18,7 +20,12 @@ export function useSaveFlow(reviewProps: Omit<ExportReviewSheetProps, 'onClosed'
   const showToast = useToast();
   const { requestExport, unlockSheet } = useExportGate(reviewProps.clip.workout);
   const [isReviewing, setIsReviewing] = useState(false);
-  const requestSave = (): void => requestExport(() => setIsReviewing(true));
+  const { currentData: original } = useGetOriginalInfoQuery(reviewProps.item.assetId);
+  const isOffline = useAppSelector(selectNetworkType) === 'offline';
+  const openReview = (): void => setIsReviewing(true);
+  // A save that cannot happen says so before it costs an unlock. The export checks the lock again.
+  const requestSave = (): void =>
+    isOffline && original?.isCloudOnly ? openReview() : requestExport(openReview);
 
   const handleReviewClosed = (outcome: ExportOutcome | null): void => {
     setIsReviewing(false);
@@ -26,7 +33,7 @@ export function useSaveFlow(reviewProps: Omit<ExportReviewSheetProps, 'onClosed'
       haptics.trigger('success');
       showToast(describeSavedExport(outcome, reviewProps.item.type));
     } else if (outcome?.status === 'locked') {
-      requestSave();
+      requestExport(openReview);
     }
   };
 

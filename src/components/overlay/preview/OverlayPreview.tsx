@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { OverlayPosition } from '../../../domain/overlay/prefs';
 import type { Size } from '../../../domain/types';
 import type { OverlayContent } from '../../../store/overlay/useOverlayContent';
@@ -11,6 +11,8 @@ import { useLayoutSize } from '../../common/useLayoutSize';
 import type { Playback } from '../../media/Playback';
 import { OverlayCanvas } from './OverlayCanvas';
 
+const AMBIENT_BLUR_RADIUS = 24;
+
 export interface OverlayPreviewProps {
   content: OverlayContent;
   position: OverlayPosition;
@@ -19,6 +21,8 @@ export interface OverlayPreviewProps {
   onPositionChange: (position: OverlayPosition) => void;
   /** A status `Tag`, shown on the edge that the overlay leaves free. */
   badge?: ReactNode;
+  /** Blurred and dimmed behind the media, where its proportions leave space. */
+  ambientImageUri?: string;
   /** The media. It fills a box of the output's proportions. */
   children: ReactNode;
 }
@@ -27,6 +31,7 @@ export interface OverlayPreviewProps {
 export function OverlayPreview({
   content,
   badge,
+  ambientImageUri,
   children,
   ...canvasProps
 }: OverlayPreviewProps): ReactElement {
@@ -36,6 +41,13 @@ export function OverlayPreview({
     areaSize && Math.min(areaSize.width / outputSize.width, areaSize.height / outputSize.height);
   return (
     <View onLayout={handleLayout} style={styles.area}>
+      {ambientImageUri !== undefined && (
+        <Image
+          source={{ uri: ambientImageUri }}
+          blurRadius={AMBIENT_BLUR_RADIUS}
+          style={[StyleSheet.absoluteFill, styles.ambient]}
+        />
+      )}
       {pointsPerPixel !== null && (
         <View
           style={[
@@ -53,26 +65,29 @@ export function OverlayPreview({
             panel={content.panel}
             pointsPerPixel={pointsPerPixel}
           />
-          <View style={[styles.badges, position.yPct > 50 ? styles.top : styles.bottom]}>
-            {badge}
-            {content.baseMap.status === 'loading' && (
-              <Tag label="Loading map…" icon={MapIcon} color={colors.title} appearance="floating" />
-            )}
-          </View>
         </View>
       )}
+      <View style={[styles.badges, position.yPct > 50 ? styles.top : styles.bottom]}>
+        {badge}
+        {content.baseMap.status === 'loading' && (
+          <Tag label="Loading map…" icon={MapIcon} color={colors.title} appearance="floating" />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  media: {
-    position: 'absolute',
-    borderRadius: radii.control,
-    backgroundColor: colors.card,
+  area: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.mapCasing,
     overflow: 'hidden',
   },
+  ambient: { opacity: 0.24 },
+  media: { position: 'absolute', backgroundColor: colors.card, overflow: 'hidden' },
   badges: {
     position: 'absolute',
     left: spacing.sm,
