@@ -5,12 +5,16 @@ import {
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
 import { typography } from '../theme/typography';
 import { WorkoutsTab } from './WorkoutsTab';
+
+/** A phone in landscape, where labels sit beside their icons. */
+const SHORT_WINDOW_HEIGHT = 500;
 
 const Tabs = createBottomTabNavigator<{ Workouts: undefined; Settings: undefined }>();
 
@@ -25,7 +29,9 @@ const SETTINGS_OPTIONS: BottomTabNavigationOptions = {
 };
 
 export function MainTabs(): ReactElement {
-  const height = sizes.tabBar + useSafeAreaInsets().bottom;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const height =
+    (isShortWindow ? sizes.touchTarget + spacing.xs : sizes.tabBar) + useSafeAreaInsets().bottom;
   return (
     <Tabs.Navigator
       screenOptions={{

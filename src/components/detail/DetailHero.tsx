@@ -23,6 +23,7 @@ export interface DetailHeroProps
   workout: Workout;
   route: RouteState;
   hasBackButton: boolean;
+  isWide: boolean;
 }
 
 /** The map, or the reason why there is none, under the screen's floating controls. */
@@ -30,11 +31,13 @@ export function DetailHero({
   workout,
   route,
   hasBackButton,
+  isWide,
   ...mapProps
 }: DetailHeroProps): ReactElement {
   const navigation = useNavigation();
   const topInset = useSafeAreaInsets().top;
-  const minHeight = topInset + clampNumber(useWindowDimensions().height * 0.295, 220, 420);
+  const heightFraction = isWide ? 0.35 : 0.285;
+  const minHeight = topInset + clampNumber(useWindowDimensions().height * heightFraction, 220, 560);
   const [size, handleLayout] = useLayoutSize();
   const notice = useRouteNotice(workout.id, route);
   const padding = {

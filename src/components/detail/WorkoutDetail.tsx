@@ -75,7 +75,13 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={styles.scrollContent}>
-        <DetailHero {...timelineProps} workout={workout} route={route} hasBackButton={!isPane} />
+        <DetailHero
+          {...timelineProps}
+          workout={workout}
+          route={route}
+          hasBackButton={!isPane}
+          isWide={isWide}
+        />
         <View style={styles.sections}>
           <DetailSummary workout={workout} track={track} isWide={isWide} />
           <TimelineSection {...timelineProps} timeline={timeline} />
