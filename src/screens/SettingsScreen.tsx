@@ -16,8 +16,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <PageGlow />
+      <TabHeader title="Settings" />
       <ScrollView contentContainerStyle={styles.content}>
-        <TabHeader title="Settings" />
         <View style={[styles.columns, isWide && styles.sideBySide]}>
           <View style={columnStyle}>
             <ProSection />
@@ -36,7 +36,7 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   columns: { gap: spacing.xxl },
   sideBySide: { flexDirection: 'row' },
   column: { gap: spacing.xxl },

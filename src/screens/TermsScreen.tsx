@@ -8,7 +8,7 @@ export function TermsScreen(): ReactElement {
     <DocumentView
       title="Terms of use"
       headline="The terms, in plain words"
-      summary="These apply when you use Pacepin or buy Pacepin Pro."
+      summary="These apply when you use Pacepin or buy Pro."
       sections={buildTermsSections(usePlatformNames())}
     />
   );

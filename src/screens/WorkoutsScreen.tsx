@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { PageGlow } from '../components/common/PageGlow';
 import { Screen } from '../components/common/Screen';
+import { TabHeader } from '../components/common/TabHeader';
+import { FilterButton } from '../components/workouts/FilterButton';
 import { useMediaIndexing } from '../components/workouts/useMediaIndexing';
 import { WorkoutList } from '../components/workouts/WorkoutList';
-import { WorkoutsTitleBar } from '../components/workouts/WorkoutListHeader';
 
 export interface WorkoutsScreenProps {
   /** The workout that the detail pane shows, or null outside the split view. */
@@ -16,7 +17,7 @@ export function WorkoutsScreen(props: WorkoutsScreenProps): ReactElement {
   return (
     <Screen>
       <PageGlow />
-      <WorkoutsTitleBar />
+      <TabHeader title="Workouts" trailing={<FilterButton />} />
       <WorkoutList {...props} />
     </Screen>
   );

@@ -9,7 +9,7 @@ export interface TabHeaderProps {
   trailing?: ReactNode;
 }
 
-/** The large title at the top of a tab's scrolling content. */
+/** The large title above a tab's scrolling content. */
 export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
@@ -27,6 +27,12 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, paddingTop: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   titles: { flex: 1, gap: spacing.xxs },
 });

@@ -2,12 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ACTIVITIES } from '../../domain/activities';
-import {
-  NO_FILTER,
-  isFilterActive,
-  toggleActivityType,
-  type WorkoutFilter,
-} from '../../domain/workouts/filter';
+import { NO_FILTER, toggleActivityType, type WorkoutFilter } from '../../domain/workouts/filter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { filterChanged, selectFilter } from '../../store/workouts/workoutsSlice';
 import { activityColors, colors } from '../../theme/colors';
@@ -16,12 +11,9 @@ import { Chip } from '../common/Chip';
 import { chipStyles } from './FilterSheet';
 
 /** One chip for each active filter. Pressing a chip removes that filter. */
-export function ActiveFilters(): ReactElement | null {
+export function ActiveFilters(): ReactElement {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectFilter);
-  if (!isFilterActive(filter)) {
-    return null;
-  }
   const renderChip = (label: string, color: string, nextFilter: WorkoutFilter): ReactElement => (
     <Chip
       key={label}

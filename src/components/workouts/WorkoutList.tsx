@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../domain/format/text';
 import { formatMonth, type WorkoutListItem } from '../../domain/workouts/listItems';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -19,6 +19,8 @@ import { WorkoutSkeletons } from './WorkoutSkeletons';
 
 /** A new workout or a notice must appear on screen, not above the first visible row. */
 const UNANCHORED = { disabled: true };
+/** About the height of the title, a status and the tab bar. Half of the rest goes above the status. */
+const STATUS_RESERVED_HEIGHT = 600;
 
 export interface WorkoutListProps {
   selectedWorkoutId: string | null;
@@ -90,8 +92,9 @@ export function WorkoutList({
 
 function EmptyList(): ReactElement {
   const status = useEmptyListStatus();
+  const paddingTop = Math.max(useWindowDimensions().height - STATUS_RESERVED_HEIGHT, 0) / 2;
   return status ? (
-    <View style={styles.status}>
+    <View style={{ paddingTop }}>
       <StatusContent {...status} />
     </View>
   ) : (
@@ -127,6 +130,5 @@ function getItemType(item: WorkoutListItem): string {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   month: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  status: { paddingTop: spacing.section },
   footer: { paddingBottom: spacing.lg },
 });

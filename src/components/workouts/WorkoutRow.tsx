@@ -12,10 +12,12 @@ import { selectMatches } from '../../store/workouts/mediaIndexSelectors';
 import { useRowTotals } from '../../store/workouts/useRowTotals';
 import { activityColors, colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { typography } from '../../theme/typography';
 import { ACTIVITY_ICONS } from '../common/activityIcons';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
 import { QuantityText } from '../common/QuantityText';
+import { Skeleton } from '../common/Skeleton';
 import { Touchable } from '../common/Touchable';
 import { LockIndicator } from '../unlocks/LockIndicator';
 import { CountedThumbnail } from './CountedThumbnail';
@@ -37,14 +39,14 @@ export const WorkoutRow = memo(function WorkoutRowCard({
   const unitSystem = useAppSelector(selectUnitSystem);
   const tally = useAppSelector(state => selectMatches(state)[workout.id]?.tally);
   const isUnlocked = useAppSelector(state => selectIsExportAllowed(state, workout));
-  const { figure, caption } = formatRowText(useRowTotals(workout), unitSystem);
+  const { figure, caption } = formatRowText(workout, useRowTotals(workout), unitSystem);
   const { label } = ACTIVITIES[workout.activityType];
   const ActivityIcon = ACTIVITY_ICONS[workout.activityType];
   const sourceName = showsSource ? workout.sourceName : null;
   const lockState = isUnlocked ? 'unlocked' : 'locked';
   const accessibilityParts = [
     label,
-    formatQuantity(figure),
+    figure && formatQuantity(figure),
     caption,
     sourceName && `from ${sourceName}`,
     tally?.coverAssetId && formatMediaCounts(countDistinctMedia([tally])),
@@ -72,7 +74,9 @@ export const WorkoutRow = memo(function WorkoutRowCard({
             </AppText>
           )}
         </View>
-        <QuantityText quantity={figure} />
+        <View style={styles.figure}>
+          {figure ? <QuantityText quantity={figure} /> : <Skeleton width={84} height={18} />}
+        </View>
         <AppText variant="caption" color={colors.muted}>
           {caption}
         </AppText>
@@ -98,6 +102,7 @@ export const rowStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   selected: { borderColor: colors.action, backgroundColor: colors.raised },
   activity: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  figure: { minHeight: typography.figure.lineHeight, justifyContent: 'center' },
   label: { flexShrink: 1 },
   source: { flex: 1 },
 });

@@ -13,8 +13,8 @@ import { refreshLibrary } from '../../store/workouts/refreshing';
 import {
   filterChanged,
   loadRequested,
+  selectHasWorkouts,
   selectLoadState,
-  selectWorkouts,
 } from '../../store/workouts/workoutsSlice';
 import { colors } from '../../theme/colors';
 import { describeError } from '../common/errorMessages';
@@ -44,7 +44,7 @@ export function useEmptyListStatus(): StatusViewProps | null {
   const { access } = useAppSelector(selectHealthStatus);
   const load = useAppSelector(selectLoadState);
   const isLoading = useAppSelector(selectIsListLoading);
-  const hasWorkouts = useAppSelector(state => selectWorkouts(state).length > 0);
+  const hasWorkouts = useAppSelector(selectHasWorkouts);
   const { requestHealth, openHealthSettings } = usePermissionActions();
   const providerName = HEALTH_PROVIDER_NAMES[provider];
   const settingsAction = { label: 'Open health settings', onPress: openHealthSettings };

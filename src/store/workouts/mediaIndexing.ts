@@ -47,6 +47,13 @@ export function indexNextBatch(): AppThunk {
 /** Reads the locations of one workout's items again, for it and for workouts that share them. */
 export function recheckLocations(workoutId: string): AppThunk {
   return async (dispatch, getState) => {
+    const previousMatch = selectMatches(getState())[workoutId];
+    if (
+      previousMatch &&
+      previousMatch.offsets !== selectOffsetsByWorkoutId(getState())[workoutId]
+    ) {
+      await dispatch(matchWorkouts([previousMatch.workout]));
+    }
     const matches = selectMatches(getState());
     const assetIds = new Set(matches[workoutId]?.tally.assetIds);
     if (assetIds.size > 0) {

@@ -1,13 +1,16 @@
-import { useEffect, useMemo, useState } from 'react';
-import type { Workout } from '../../domain/types';
-import { useGetTotalsQuery } from '../healthQueries';
+import { useEffect, useState } from 'react';
+import type { Workout, WorkoutTotals } from '../../domain/types';
+import { healthApi } from '../healthQueries';
 import { useServices } from '../hooks';
 
 /** A row that scrolls past sooner than this spends none of Health Connect's quota. */
 const TOTALS_DELAY_MS = 150;
 
-/** Returns `workout` with its totals, which are loaded where the list pages lack them. */
-export function useRowTotals(workout: Workout): Workout {
+/**
+ * The workout's totals, or null while they load where the list pages lack them. After a failure
+ * they are the listed ones, which are null.
+ */
+export function useRowTotals(workout: Workout): WorkoutTotals | null {
   const { listIncludesTotals } = useServices().healthSource;
   const [settledId, setSettledId] = useState<string | null>(null);
   useEffect(() => {
@@ -17,6 +20,10 @@ export function useRowTotals(workout: Workout): Workout {
     }
   }, [listIncludesTotals, workout.id]);
 
-  const { currentData: totals } = useGetTotalsQuery(workout.id, { skip: settledId !== workout.id });
-  return useMemo(() => (totals ? { ...workout, ...totals } : workout), [workout, totals]);
+  const { getTotals } = healthApi.endpoints;
+  getTotals.useQuerySubscription(workout.id, { skip: settledId !== workout.id });
+  const { currentData, isError } = getTotals.useQueryState(workout.id, {
+    skip: listIncludesTotals,
+  });
+  return listIncludesTotals ? workout : currentData ?? (isError ? workout : null);
 }

@@ -59,13 +59,15 @@ export const workoutsSlice = createSlice({
   },
   selectors: {
     selectWorkouts: state => state.workouts,
+    selectHasWorkouts: state => state.workouts.length > 0,
     selectLoadState: state => state.load,
     selectFilter: state => state.filter,
   },
 });
 
 export const { loadRequested, workoutsLoaded, loadFailed, filterChanged } = workoutsSlice.actions;
-export const { selectWorkouts, selectLoadState, selectFilter } = workoutsSlice.selectors;
+export const { selectWorkouts, selectHasWorkouts, selectLoadState, selectFilter } =
+  workoutsSlice.selectors;
 
 const selectWorkoutsById = createSelector(
   [selectWorkouts],

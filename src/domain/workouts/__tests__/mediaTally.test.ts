@@ -1,0 +1,43 @@
+import { buildPhoto, buildVideo, buildWorkout, toIsoTime } from '../../../../test/fixtures';
+import {
+  areTalliesEqual,
+  countDistinctMedia,
+  formatPlaceableCount,
+  tallyMedia,
+} from '../mediaTally';
+
+const workout = buildWorkout();
+const early = buildPhoto({ assetId: 'early', captureTime: toIsoTime('08:05:00') });
+const middle = buildPhoto({ assetId: 'middle', captureTime: toIsoTime('09:10:00') });
+const video = buildVideo({ assetId: 'video', captureTime: toIsoTime('09:50:00') });
+
+test('the cover is the item nearest to the middle of the workout', () => {
+  expect(tallyMedia(workout, [early, middle, video]).coverAssetId).toBe('middle');
+});
+
+test('the order of the library’s results does not change the tally', () => {
+  expect(tallyMedia(workout, [video, early, middle])).toEqual(
+    tallyMedia(workout, [early, middle, video]),
+  );
+});
+
+test('tallies of the same size differ when an item was replaced', () => {
+  const isEqual = areTalliesEqual(
+    tallyMedia(workout, [early, middle]),
+    tallyMedia(workout, [middle, video]),
+  );
+  expect(isEqual).toBe(false);
+});
+
+test('an item that two workouts share counts once', () => {
+  const tallies = [tallyMedia(workout, [early, video]), tallyMedia(workout, [middle, video])];
+  expect(countDistinctMedia(tallies)).toEqual({ photoCount: 2, videoCount: 1 });
+});
+
+test.each([
+  [1, 0, '1 photo to place'],
+  [0, 2, '2 videos to place'],
+  [1200, 1, '1,201 shots to place'],
+])('%i photos and %i videos read "%s"', (photoCount, videoCount, expected) => {
+  expect(formatPlaceableCount({ photoCount, videoCount })).toBe(expected);
+});
