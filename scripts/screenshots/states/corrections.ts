@@ -49,8 +49,8 @@ async function openCameraClock(page: Page): Promise<void> {
 }
 
 async function openReviewQueue(page: Page): Promise<void> {
-  await pressButton(page, /^Review/);
-  await pressButton(page, /^(Review all|Start)/);
+  await pressButton(page, 'Review missing locations');
+  await pressButton(page, /^Review \d+ workout/);
 }
 
 export const states: ScreenshotState[] = [

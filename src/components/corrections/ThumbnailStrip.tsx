@@ -6,8 +6,8 @@ import { radii, spacing } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Thumbnail } from '../media/Thumbnail';
 
-const MAX_THUMBNAIL_COUNT = 4;
-const THUMBNAIL_SIZE = 44;
+const MAX_THUMBNAIL_COUNT = 3;
+const THUMBNAIL_SIZE = 40;
 
 export interface ThumbnailStripProps {
   assetIds: string[];
@@ -35,7 +35,7 @@ export function ThumbnailStrip({ assetIds, totalCount }: ThumbnailStripProps): R
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  strip: { flexDirection: 'row', gap: spacing.xs },
   more: {
     minWidth: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

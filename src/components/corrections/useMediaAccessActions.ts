@@ -1,40 +1,31 @@
-import { requestMediaAccess, updateMediaSelection } from '../../store/access';
+import { useState } from 'react';
 import { selectMediaStatus } from '../../store/deviceSlice';
-import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import type { ActionDescription } from '../common/StatusView';
-import { useFailureToast } from '../common/ToastProvider';
+import { usePermissionActions } from '../common/usePermissionActions';
 
 export interface MediaAccessActions {
-  /** The system's prompt, or its settings after a denial. */
   allowAccess: ActionDescription;
   /** Null unless access is limited. */
   manageSelection: ActionDescription | null;
   allowLocations: ActionDescription;
 }
 
+/** Each permission offers the system's prompt first, and its settings after a denial. */
 export function useMediaAccessActions(): MediaAccessActions {
-  const dispatch = useAppDispatch();
-  const { mediaLibrary } = useServices();
+  const { requestMedia, openMediaSettings, manageSelection } = usePermissionActions();
   const { access } = useAppSelector(selectMediaStatus);
-  const reportFailure = useFailureToast();
-  const createAction = (label: string, runTask: () => Promise<void>): ActionDescription => ({
-    label,
-    onPress: () => reportFailure(runTask(), 'Couldn’t change photo access.'),
-  });
-  // Android stops showing its prompt after repeated denials.
-  const requestLocationAccess = async (): Promise<void> => {
-    await dispatch(requestMediaAccess());
-    if (!(await mediaLibrary.getStatus()).canReadLocations) {
-      await mediaLibrary.openSettings();
-    }
+  const [hasRequestedLocations, setHasRequestedLocations] = useState(false);
+  const openSettings = { label: 'Open Settings', onPress: openMediaSettings };
+  const requestLocations = (): void => {
+    setHasRequestedLocations(true);
+    requestMedia();
   };
   return {
-    allowAccess:
-      access === 'denied'
-        ? createAction('Open Settings', () => mediaLibrary.openSettings())
-        : createAction('Continue', () => dispatch(requestMediaAccess())),
-    manageSelection:
-      access === 'limited' ? createAction('Manage', () => dispatch(updateMediaSelection())) : null,
-    allowLocations: createAction('Allow', requestLocationAccess),
+    allowAccess: access === 'denied' ? openSettings : { label: 'Continue', onPress: requestMedia },
+    manageSelection: access === 'limited' ? { label: 'Manage', onPress: manageSelection } : null,
+    allowLocations: hasRequestedLocations
+      ? openSettings
+      : { label: 'Allow', onPress: requestLocations },
   };
 }

@@ -7,7 +7,7 @@ const RESTRICTION_DESCRIPTIONS: Record<LocationRestriction, string> = {
   permissionDenied: 'Allow Pacepin to see photo locations to fix this one',
   unreadableFile: 'This file’s location can’t be read, so it’s left as it is',
   unsupportedFormat: 'This format can’t be changed safely. JPEG, PNG, WebP and most MP4 files can',
-  sharedOrSynced: 'Shared and synced items can’t be changed. Save a copy to your library first',
+  sharedOrSynced: 'Shared or synced. Save a copy to your library to fix it',
 };
 
 /** "1 h 3 min 20 s", without the parts that are zero. The sign is dropped. */

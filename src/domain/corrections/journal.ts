@@ -3,7 +3,7 @@ import { isSameLocation, isWithinRounding } from './locations';
 import { getNewLocation, getOldLocation } from './proposals';
 import type { SelectableItem } from './review';
 
-const COVER_ITEM_COUNT = 4;
+const COVER_ITEM_COUNT = 3;
 
 /** An item's location at one moment. */
 export interface StoredLocation {

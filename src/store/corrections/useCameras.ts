@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { groupByCamera, type Camera } from '../../domain/corrections/cameraClock';
+import {
+  findClockHint,
+  groupByCamera,
+  type Camera,
+  type ClockHint,
+} from '../../domain/corrections/cameraClock';
 import { getMediaQueryRange } from '../../domain/matching';
 import type { MediaItem, TimeRange, Workout } from '../../domain/types';
 import { getErrorCode, type ServiceErrorCode } from '../../services/ServiceError';
@@ -48,4 +53,11 @@ export function useCameras(workout: Workout): CamerasState {
   return error && !isFetching
     ? { status: 'error', errorCode: getErrorCode(error), retry: refetch }
     : { status: 'loading' };
+}
+
+/** Null while loading and after an error too: the review works without the hint. */
+export function useClockHint(workout: Workout): ClockHint | null {
+  const state = useCameras(workout);
+  const cameras = state.status === 'ready' ? state.cameras : null;
+  return useMemo(() => cameras && findClockHint(workout, cameras), [workout, cameras]);
 }

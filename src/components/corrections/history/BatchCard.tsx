@@ -71,7 +71,7 @@ export function BatchCard({ batch, isExpanded, onToggle, onUndo }: BatchCardProp
           <Tag icon={Undo2} label="Undone" />
         ) : (
           <Button
-            label={entryCount - undoneCount > 1 ? 'Undo all' : 'Undo'}
+            label="Undo"
             accessibilityLabel={`Undo all of ${title}`}
             variant="secondary"
             size="pill"

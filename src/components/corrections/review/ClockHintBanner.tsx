@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useMemo, type ReactElement } from 'react';
-import { findClockHint } from '../../../domain/corrections/cameraClock';
+import type { ReactElement } from 'react';
 import { formatCameraName } from '../../../domain/corrections/descriptions';
 import { formatMediaCount } from '../../../domain/format/text';
 import type { Workout } from '../../../domain/types';
-import { useCameras } from '../../../store/corrections/useCameras';
+import { useClockHint } from '../../../store/corrections/useCameras';
 import { Banner } from '../../common/Banner';
 
 export interface ClockHintBannerProps {
@@ -15,9 +14,7 @@ export interface ClockHintBannerProps {
 /** Points out unlocated items from one camera just outside the workout. */
 export function ClockHintBanner({ workout }: ClockHintBannerProps): ReactElement | null {
   const navigation = useNavigation();
-  const state = useCameras(workout);
-  const cameras = state.status === 'ready' ? state.cameras : null;
-  const hint = useMemo(() => cameras && findClockHint(workout, cameras), [workout, cameras]);
+  const hint = useClockHint(workout);
   if (!hint) {
     return null;
   }

@@ -62,6 +62,7 @@ export function ReviewFooter({ workout, items }: ReviewFooterProps): ReactElemen
       )}
       {itemsToConfirm && (
         <ApplySheet
+          workout={workout}
           items={itemsToConfirm}
           onDecided={isConfirmed => {
             setItemsToConfirm(null);

@@ -9,8 +9,8 @@ import { colors } from '../../../theme/colors';
 import { createPhotoMarker, createShapeMarker } from '../../map/markers';
 
 /** Each marker is a native view. */
-const MAX_DOT_COUNT = 40;
-const MAX_LINK_COUNT = 15;
+const MAX_DOT_COUNT = 24;
+const MAX_LINK_COUNT = 10;
 const MAX_PHOTO_PIN_COUNT = 8;
 
 export interface ReviewScene {
@@ -54,10 +54,11 @@ export function buildSelectionMarkers(
   hasPhotoPins: boolean,
 ): MapMarker[] {
   const accessibilityLabel = 'Selected position';
+  const shape = checkedItems.length > MAX_DOT_COUNT / 2 ? 'dot' : 'largeDot';
   const dots = sampleEvenly(checkedItems, MAX_DOT_COUNT).map(({ proposal }) => {
     const id = `selected-${proposal.assetId}`;
     const coordinate = getNewLocation(proposal);
-    return createShapeMarker({ id, coordinate, accessibilityLabel }, 'largeDot');
+    return createShapeMarker({ id, coordinate, accessibilityLabel }, shape);
   });
   const pinnedItems = hasPhotoPins ? sampleEvenly(checkedItems, MAX_PHOTO_PIN_COUNT) : [];
   const pins = pinnedItems.map(({ proposal }) => {
