@@ -3,6 +3,7 @@ import type { MapMarker } from '../../src/services/MapView';
 import { buildPhotoAt, findRow, openReview, renderReview } from '../correctionFlows';
 import { pressEnabledButton } from '../exportFlows';
 import { toIsoTime } from '../fixtures';
+import { flushUpdates } from '../renderApp';
 
 /** The camera is 1 h 3 min fast. */
 const MEDIA = [
@@ -35,6 +36,14 @@ test('the review points out unlocated photos just outside the workout', async ()
   await renderReview({ media: MEDIA });
   const message = '1 photo from your Canon R6 just missed this workout.';
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('the review reads no camera names unless an unlocated photo is just outside', async () => {
+  const { services } = await renderReview({ media: [buildPhotoAt('09:00:00')] });
+  await findRow('09:00');
+  await flushUpdates();
+  const calls = services.mediaLibrary.listCalls('getAssets');
+  expect(calls).not.toContainEqual([expect.anything(), { includeCamera: true }]);
 });
 
 test('the confirmation warns about items from that camera', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ItemSummary } from '../../src/components/corrections/ItemSummary';
 import type { MapLine } from '../../src/services/MapView';
 import {
@@ -155,7 +155,7 @@ describe('map', () => {
     await renderReview({ media: MIXED_MEDIA });
     await findRow('09:00');
 
-    const [line] = getMapProps().lines.filter((l: MapLine) => l.isDashed);
+    const [line] = getMapProps().lines.filter(({ isDashed }: MapLine) => isDashed);
     expect(line.coordinates).toEqual([
       { lat: expect.closeTo(10.036), lon: 20 },
       { lat: 10.04, lon: 20 },
@@ -243,6 +243,6 @@ describe('library review', () => {
     await screen.findByText('Couldn’t load the route');
     await pressEnabledButton('Skip');
 
-    await waitFor(() => expect(screen.getByText('2 of 3')).toBeOnTheScreen());
+    expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
   });
 });

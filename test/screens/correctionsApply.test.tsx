@@ -52,11 +52,10 @@ test('an item edited elsewhere during the confirmation is skipped, and says so',
 });
 
 test('a route that changes during the confirmation does not change what is written', async () => {
-  const route = buildRouteA();
-  const { services } = await renderReview({ media: MEDIA, routes: { 'workout-a': route } });
+  const { services } = await renderReview({ media: MEDIA });
   await openConfirmation();
-  route.forEach(point => (point.lat += 1));
-  services.healthSource.changes.emit();
+  const movedRoute = buildRouteA().map(point => ({ ...point, lat: point.lat + 1 }));
+  services.healthSource.setRoute('workout-a', movedRoute);
   await screen.findByText('Route: 11.0180, 20.0000');
   await pressEnabledButton('Update locations');
 

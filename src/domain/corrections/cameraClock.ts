@@ -57,23 +57,31 @@ export function listMatches(workout: Workout, camera: Camera, offsetS: number): 
   );
 }
 
+export function listUnlocatedJustOutside(
+  workout: Workout,
+  entries: TimelineEntry[],
+): TimelineEntry[] {
+  const measureDistanceMs = createDistanceMeter(workout);
+  return entries.filter(
+    ({ item, timeMs }) =>
+      item.locationAccess === 'writable' &&
+      getUsableLocation(item) === null &&
+      measureDistanceMs(timeMs) > MATCH_MARGIN_MS &&
+      measureDistanceMs(timeMs) <= MAX_HINT_DISTANCE_MS,
+  );
+}
+
 /**
  * Finds the camera with the most unlocated items just outside the workout. It ignores a camera
  * that has an offset, and one that located an item during the workout, whose clock is set by GPS
  * or a network.
  */
 export function findClockHint(workout: Workout, cameras: Camera[]): ClockHint | null {
-  const measureDistanceMs = createDistanceMeter(workout);
-  const isJustOutside = ({ item, timeMs }: TimelineEntry): boolean =>
-    item.locationAccess === 'writable' &&
-    getUsableLocation(item) === null &&
-    measureDistanceMs(timeMs) > MATCH_MARGIN_MS &&
-    measureDistanceMs(timeMs) <= MAX_HINT_DISTANCE_MS;
   const isLocatedDuring = ({ item, phase }: TimelineEntry): boolean =>
     phase === 'during' && getUsableLocation(item) !== null;
   const [hint] = cameras
     .filter(camera => camera.savedOffsetS === 0 && !camera.entries.some(isLocatedDuring))
-    .map(camera => ({ camera, entries: camera.entries.filter(isJustOutside) }))
+    .map(camera => ({ camera, entries: listUnlocatedJustOutside(workout, camera.entries) }))
     .sort((a, b) => b.entries.length - a.entries.length);
   return hint && hint.entries.length > 0 ? hint : null;
 }

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { SelectableItem } from '../../../domain/corrections/review';
 import { createUniformInsets } from '../../../domain/mercator';
 import type { RouteTrack } from '../../../domain/route/track';
@@ -10,8 +10,10 @@ import { PHOTO_PIN_SIZE } from '../../map/PhotoPin';
 import { RouteMap } from '../../map/RouteMap';
 import { buildReviewScene, buildSelectionMarkers } from './reviewScene';
 
+/** In a shorter window, photo pins would cover the route. */
+const MIN_PHOTO_PIN_WINDOW_HEIGHT = 600;
 const COMPACT_PADDING = createUniformInsets(spacing.xl);
-const WIDE_PADDING = {
+const PHOTO_PIN_PADDING = {
   ...createUniformInsets(spacing.page),
   top: PHOTO_PIN_SIZE.height + spacing.md,
 };
@@ -23,14 +25,16 @@ export interface ReviewMapProps {
 
 export function ReviewMap({ track, items }: ReviewMapProps): ReactElement {
   const isWide = useIsWideWindow();
+  const { height } = useWindowDimensions();
+  const hasPhotoPins = isWide && height >= MIN_PHOTO_PIN_WINDOW_HEIGHT;
   const { checkedItems } = useSelection(items);
   const scene = useMemo(() => buildReviewScene(track, items), [track, items]);
   return (
     <RouteMap
       {...scene}
       track={track}
-      markers={[...scene.markers, ...buildSelectionMarkers(checkedItems, isWide)]}
-      padding={isWide ? WIDE_PADDING : COMPACT_PADDING}
+      markers={[...scene.markers, ...buildSelectionMarkers(checkedItems, hasPhotoPins)]}
+      padding={hasPhotoPins ? PHOTO_PIN_PADDING : COMPACT_PADDING}
       isInteractive={isWide}
       style={styles.map}
     />

@@ -18,7 +18,7 @@ const assetIdArbitrary = fc.constantFrom(...ASSET_IDS);
 const faultArbitrary = fc.option<Fault>(
   fc.record({
     kind: fc.constantFrom('crashBefore', 'crashAfter', 'errorBefore', 'errorAfter'),
-    callIndex: fc.nat(20),
+    callIndex: fc.nat(30),
   }),
   { freq: 2 },
 );

@@ -73,6 +73,23 @@ test('a second write waits for the first', async () => {
   expect(reports.map(({ outcomes }) => outcomes[0].status)).toEqual(['written', 'skipped']);
 });
 
+test('a batch stored in format version 1 can be undone', async () => {
+  const harness = new CorrectionsHarness({ media: [buildPhotoAt(PHOTO_ID, { lat: 10, lon: 20 })] });
+  const { values } = harness.services.storage;
+  values.set(
+    'pendingCorrections/b1',
+    '{"version":1,"data":{"id":"b1","sequence":1,"createdAt":"2025-06-02T10:00:00.000Z","workout":{"id":"w","activityType":"hiking","start":"2025-06-01T08:00:00.000Z","utcOffsetMinutes":null}}}',
+  );
+  values.set(
+    'correctionEntries/b1/0',
+    String.raw`{"version":1,"data":[{"assetId":"08:30:00","type":"photo","captureTimeMs":1748766600000,"state":"applying","previous":{"location":{"lat":11,"lon":21},"snapshot":"{\"lat\":11,\"lon\":21,\"altitudeM\":812}"},"newLocation":{"lat":10,"lon":20}}]}`,
+  );
+  await harness.launch();
+  const [batch] = await harness.loadBatches();
+  await harness.undo(batch);
+  expect(harness.readLibrary()).toEqual(ORIGINAL_LIBRARY);
+});
+
 describe('after a crash', () => {
   test.each([
     ['before', 0, []],
