@@ -22,7 +22,7 @@ import { useAppSelector } from '../store/hooks';
 import {
   selectHasCheckedAllMedia,
   selectIsCountingMissing,
-  selectMissingCounts,
+  selectMissingItems,
   selectMissingTallies,
 } from '../store/workouts/mediaIndexSelectors';
 import { colors } from '../theme/colors';
@@ -70,13 +70,13 @@ export function MissingLocationsScreen({
 }
 
 function ReviewSummary(): ReactElement {
-  const counts = useAppSelector(selectMissingCounts);
+  const items = useAppSelector(selectMissingItems);
   const isCounting = useAppSelector(selectIsCountingMissing);
   return (
     <View style={styles.summary}>
       <HeroCard
         eyebrow="Your library"
-        title={formatPlaceableCount(counts)}
+        title={formatPlaceableCount(items)}
         message="Taken during a workout, but saved without a location. Go through them one workout at a time."
       />
       <LoadFailureNotice />

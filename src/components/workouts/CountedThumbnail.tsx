@@ -22,7 +22,7 @@ export function CountedThumbnail({ tally }: CountedThumbnailProps): ReactElement
       <Thumbnail assetId={tally.coverAssetId} size={THUMBNAIL_SIZE} />
       <View style={styles.count}>
         <AppText variant="micro" maxFontSizeMultiplier={1.3} numberOfLines={1} isCentered>
-          {formatInteger(tally.assetIds.length)}
+          {formatInteger(tally.items.length)}
         </AppText>
       </View>
     </View>

@@ -4,7 +4,7 @@ import { formatPlaceableCount } from '../../domain/workouts/mediaTally';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectIsCountingMissing,
-  selectMissingCounts,
+  selectMissingItems,
 } from '../../store/workouts/mediaIndexSelectors';
 import { Button } from '../common/Button';
 import { HeroCard } from './HeroCard';
@@ -12,15 +12,15 @@ import { HeroCard } from './HeroCard';
 /** Renders nothing while no item is known to lack a location. */
 export function MissingLocationsCard(): ReactElement | null {
   const navigation = useNavigation();
-  const counts = useAppSelector(selectMissingCounts);
+  const items = useAppSelector(selectMissingItems);
   const isCounting = useAppSelector(selectIsCountingMissing);
-  if (counts.photoCount + counts.videoCount === 0) {
+  if (items.length === 0) {
     return null;
   }
   return (
     <HeroCard
       eyebrow="Missing locations"
-      title={formatPlaceableCount(counts)}
+      title={formatPlaceableCount(items)}
       message={isCounting ? 'Still checking your library…' : 'Your routes know where you were.'}
       action={
         <Button

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate, formatWorkoutTitle, toWorkoutTime } from '../../domain/format/dates';
-import { countDistinctMedia, formatMediaCounts } from '../../domain/workouts/mediaTally';
+import { formatMediaCount } from '../../domain/format/text';
 import type { WorkoutTally } from '../../store/workouts/mediaIndexSelectors';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -24,7 +24,7 @@ export function MissingLocationsRow({
 }: MissingLocationsRowProps): ReactElement {
   const title = formatWorkoutTitle(workout);
   const date = formatDate(toWorkoutTime(workout));
-  const count = formatMediaCounts(countDistinctMedia([tally]));
+  const count = formatMediaCount(tally.items);
   return (
     <Touchable
       aria-label={`${title}, ${date}, ${count} without a location`}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTIVITIES } from '../../domain/activities';
 import { formatQuantity } from '../../domain/format/quantities';
 import type { Workout } from '../../domain/types';
-import { countDistinctMedia, formatMediaCounts } from '../../domain/workouts/mediaTally';
+import { formatMediaCount } from '../../domain/format/text';
 import { formatRowText } from '../../domain/workouts/rowText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitSystem } from '../../store/settings';
@@ -49,7 +49,7 @@ export const WorkoutRow = memo(function WorkoutRowCard({
     figure && formatQuantity(figure),
     caption,
     sourceName && `from ${sourceName}`,
-    tally?.coverAssetId && formatMediaCounts(countDistinctMedia([tally])),
+    tally?.coverAssetId && formatMediaCount(tally.items),
     workout.hasRoute ? lockState : 'no route',
   ];
   return (

@@ -1,21 +1,16 @@
-import { formatInteger } from '../format/quantities';
-import { formatCount } from '../format/text';
+import { formatCount, formatMediaCount } from '../format/text';
 import { getMediaQueryRange } from '../matching';
 import { getCaptureTimeMs } from '../time';
 import type { ClockOffset, MediaSummary, TimeRange, Workout } from '../types';
 
+export type TallyItem = Pick<MediaSummary, 'assetId' | 'type'>;
+
 /** What a list needs to know about a set of one workout's items. */
 export interface MediaTally {
-  /** Sorted. */
-  assetIds: string[];
-  videoIds: string[];
+  /** Sorted by ID. */
+  items: TallyItem[];
   /** The item captured nearest to the middle of the workout. Null when there are no items. */
   coverAssetId: string | null;
-}
-
-export interface MediaCounts {
-  photoCount: number;
-  videoCount: number;
 }
 
 export function tallyMedia(workout: Workout, items: MediaSummary[]): MediaTally {
@@ -30,34 +25,22 @@ export function tallyMedia(workout: Workout, items: MediaSummary[]): MediaTally 
       coverDistanceMs = distanceMs;
     }
   }
-  return {
-    assetIds: sortedItems.map(item => item.assetId),
-    videoIds: sortedItems.filter(item => item.type === 'video').map(item => item.assetId),
-    coverAssetId,
-  };
+  return { items: sortedItems.map(({ assetId, type }) => ({ assetId, type })), coverAssetId };
 }
 
 export function areTalliesEqual(a: MediaTally, b: MediaTally): boolean {
   return (
     a.coverAssetId === b.coverAssetId &&
-    a.assetIds.length === b.assetIds.length &&
-    a.assetIds.every((assetId, index) => assetId === b.assetIds[index])
+    a.items.length === b.items.length &&
+    a.items.every(({ assetId }, index) => assetId === b.items[index].assetId)
   );
 }
 
-/** An item that overlapping workouts share counts once. */
-export function countDistinctMedia(tallies: MediaTally[]): MediaCounts {
-  const itemCount = new Set(tallies.flatMap(tally => tally.assetIds)).size;
-  const videoCount = new Set(tallies.flatMap(tally => tally.videoIds)).size;
-  return { photoCount: itemCount - videoCount, videoCount };
-}
-
-/** "3 photos", "1 video", or "4 photos and videos". */
-export function formatMediaCounts({ photoCount, videoCount }: MediaCounts): string {
-  if (photoCount > 0 && videoCount > 0) {
-    return `${formatInteger(photoCount + videoCount)} photos and videos`;
-  }
-  return videoCount > 0 ? formatCount(videoCount, 'video') : formatCount(photoCount, 'photo');
+/** An item that overlapping workouts share is listed once. */
+export function listDistinctItems(tallies: MediaTally[]): TallyItem[] {
+  const itemsById = new Map<string, TallyItem>();
+  tallies.forEach(({ items }) => items.forEach(item => itemsById.set(item.assetId, item)));
+  return Array.from(itemsById.values());
 }
 
 /** One library range that holds every item that can match `workouts` (at least one). */
@@ -71,10 +54,7 @@ export function getBatchQueryRange(workouts: Workout[], offsets: ClockOffset[]):
 }
 
 /** "23 photos to place". A mix is counted as "shots", which fits on one line. */
-export function formatPlaceableCount(counts: MediaCounts): string {
-  const { photoCount, videoCount } = counts;
-  const isMixed = photoCount > 0 && videoCount > 0;
-  return `${
-    isMixed ? formatCount(photoCount + videoCount, 'shot') : formatMediaCounts(counts)
-  } to place`;
+export function formatPlaceableCount(items: TallyItem[]): string {
+  const isMixed = items.some(item => item.type !== items[0].type);
+  return `${isMixed ? formatCount(items.length, 'shot') : formatMediaCount(items)} to place`;
 }

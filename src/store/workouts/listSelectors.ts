@@ -16,7 +16,7 @@ export const selectListItems = createSelector(
   ],
   (groups, filter, matches) =>
     buildListItems(groups, workout =>
-      matchesFilter(workout, filter, (matches?.[workout.id]?.tally.assetIds.length ?? 0) > 0),
+      matchesFilter(workout, filter, (matches?.[workout.id]?.tally.items.length ?? 0) > 0),
     ),
   LATEST_ONLY,
 );

@@ -1,10 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { ClockOffset, Workout } from '../../domain/types';
-import {
-  countDistinctMedia,
-  type MediaCounts,
-  type MediaTally,
-} from '../../domain/workouts/mediaTally';
+import { listDistinctItems, type MediaTally } from '../../domain/workouts/mediaTally';
 import { clockOffsetsFormat } from '../clockOffsets';
 import { selectCanReadMedia, selectMediaStatus } from '../deviceSlice';
 import { selectRecords, type Records } from '../persistence/records';
@@ -72,7 +68,7 @@ export const selectUncheckedMatches = createSelector(
         }
         const entry = missing[match.workout.id];
         if (!entry) {
-          return match.workout.hasRoute && match.tally.assetIds.length > 0;
+          return match.workout.hasRoute && match.tally.items.length > 0;
         }
         return (
           entry.match.workout !== match.workout ||
@@ -115,7 +111,7 @@ export const selectMissingTallies = createSelector(
     const tallies: WorkoutTally[] = [];
     for (const workout of workouts) {
       const tally = missing[workout.id]?.tally;
-      if (tally && tally.assetIds.length > 0) {
+      if (tally && tally.items.length > 0) {
         tallies.push({ workout, tally });
       }
     }
@@ -124,9 +120,9 @@ export const selectMissingTallies = createSelector(
   LATEST_ONLY,
 );
 
-export const selectMissingCounts = createSelector(
+export const selectMissingItems = createSelector(
   [selectMissingTallies],
-  (tallies): MediaCounts => countDistinctMedia(tallies.map(({ tally }) => tally)),
+  tallies => listDistinctItems(tallies.map(({ tally }) => tally)),
   LATEST_ONLY,
 );
 

@@ -55,10 +55,11 @@ export function recheckLocations(workoutId: string): AppThunk {
       await dispatch(matchWorkouts([previousMatch.workout]));
     }
     const matches = selectMatches(getState());
-    const assetIds = new Set(matches[workoutId]?.tally.assetIds);
+    const assetIds = new Set(matches[workoutId]?.tally.items.map(item => item.assetId));
     if (assetIds.size > 0) {
       const affectedMatches = Object.values(matches).filter(
-        (match): match is MatchEntry => match?.tally.assetIds.some(id => assetIds.has(id)) ?? false,
+        (match): match is MatchEntry =>
+          match?.tally.items.some(item => assetIds.has(item.assetId)) ?? false,
       );
       dispatch(locationRevisionAdvanced());
       await dispatch(checkLocations(affectedMatches));
@@ -104,14 +105,16 @@ function checkLocations(matches: MatchEntry[]): AppThunk {
   return async (dispatch, getState, { services: { mediaLibrary } }) => {
     const { locationRevision } = selectMediaIndex(getState());
     const assetIds = new Set(
-      matches.flatMap(({ workout, tally }) => (workout.hasRoute ? tally.assetIds : [])),
+      matches
+        .flatMap(({ workout, tally }) => (workout.hasRoute ? tally.items : []))
+        .map(item => item.assetId),
     );
     const itemsById = new Map<string, MediaItem>();
     for (const chunk of splitIntoChunks(Array.from(assetIds), FILE_READ_CHUNK_SIZE)) {
       (await mediaLibrary.getAssets(chunk)).forEach(item => itemsById.set(item.assetId, item));
     }
     const entries = matches.map(match => {
-      const items = match.tally.assetIds.flatMap(assetId => itemsById.get(assetId) ?? []);
+      const items = match.tally.items.flatMap(({ assetId }) => itemsById.get(assetId) ?? []);
       const shiftedItems = applyClockOffsets(items, match.offsets ?? []);
       return buildMissingEntry(match, shiftedItems, locationRevision);
     });
@@ -122,7 +125,7 @@ function checkLocations(matches: MatchEntry[]): AppThunk {
 function takeLocationBatch(matches: MatchEntry[]): MatchEntry[] {
   let itemCount = 0;
   const lastIndex = matches.findIndex(
-    match => (itemCount += match.tally.assetIds.length) >= LOCATION_BATCH_SIZE,
+    match => (itemCount += match.tally.items.length) >= LOCATION_BATCH_SIZE,
   );
   return lastIndex === -1 ? matches : matches.slice(0, lastIndex + 1);
 }

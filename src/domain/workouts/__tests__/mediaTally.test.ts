@@ -1,7 +1,7 @@
 import { buildPhoto, buildVideo, buildWorkout, toIsoTime } from '../../../../test/fixtures';
 import {
   areTalliesEqual,
-  countDistinctMedia,
+  listDistinctItems,
   formatPlaceableCount,
   tallyMedia,
 } from '../mediaTally';
@@ -31,7 +31,11 @@ test('tallies of the same size differ when an item was replaced', () => {
 
 test('an item that two workouts share counts once', () => {
   const tallies = [tallyMedia(workout, [early, video]), tallyMedia(workout, [middle, video])];
-  expect(countDistinctMedia(tallies)).toEqual({ photoCount: 2, videoCount: 1 });
+  expect(listDistinctItems(tallies).map(item => item.assetId)).toEqual([
+    'early',
+    'video',
+    'middle',
+  ]);
 });
 
 test.each([
@@ -39,5 +43,6 @@ test.each([
   [0, 2, '2 videos to place'],
   [1200, 1, '1,201 shots to place'],
 ])('%i photos and %i videos read "%s"', (photoCount, videoCount, expected) => {
-  expect(formatPlaceableCount({ photoCount, videoCount })).toBe(expected);
+  const items = [...Array(photoCount).fill(early), ...Array(videoCount).fill(video)];
+  expect(formatPlaceableCount(items)).toBe(expected);
 });

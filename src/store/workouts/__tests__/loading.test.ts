@@ -7,7 +7,7 @@ import {
   selectWorkoutById,
   selectWorkouts,
 } from '../workoutsSlice';
-import { advanceTime, startStore } from '../../../../test/startStore';
+import { advanceTime, startTimedStore } from '../../../../test/startTimedStore';
 
 jest.useFakeTimers();
 
@@ -27,17 +27,19 @@ function failPageOnce(healthSource, failingToken, errorCode) {
 }
 
 function startWithFailedPage() {
-  return startStore({ workouts }, fakes => failPageOnce(fakes.healthSource, '150', 'rateLimited'));
+  return startTimedStore({ workouts }, fakes =>
+    failPageOnce(fakes.healthSource, '150', 'rateLimited'),
+  );
 }
 
 test('every page is loaded, newest first', async () => {
-  const { store } = await startStore({ workouts });
+  const { store } = await startTimedStore({ workouts });
   expect(selectWorkouts(store.getState())).toEqual(workouts);
   expect(selectLoadState(store.getState())).toEqual({ status: 'complete' });
 });
 
 test('the first page is in the state before the second arrives', async () => {
-  const { store, healthSource } = await startStore({});
+  const { store, healthSource } = await startTimedStore({});
   healthSource.delayMs = 1000;
   healthSource.setWorkouts(workouts);
   await advanceTime(1500);
@@ -67,7 +69,7 @@ test('returning to the foreground retries a failed load', async () => {
 });
 
 test('the latest load wins over a slower earlier one', async () => {
-  const { store, healthSource } = await startStore({});
+  const { store, healthSource } = await startTimedStore({});
   let resolveEarlierLoad;
   jest
     .spyOn(healthSource, 'listWorkouts')
@@ -81,7 +83,7 @@ test('the latest load wins over a slower earlier one', async () => {
 });
 
 test('a workout of the last page stays available throughout a refresh', async () => {
-  const { store } = await startStore({ workouts });
+  const { store } = await startTimedStore({ workouts });
   const observedWorkouts = new Set();
   store.subscribe(() => observedWorkouts.add(selectWorkoutById(store.getState(), 'day-179')));
   store.dispatch(loadRequested('refresh'));
@@ -90,7 +92,7 @@ test('a workout of the last page stays available throughout a refresh', async ()
 });
 
 test('a refresh on a locked device keeps the list', async () => {
-  const { store, healthSource } = await startStore({ workouts });
+  const { store, healthSource } = await startTimedStore({ workouts });
   healthSource.isDeviceLocked = true;
   store.dispatch(loadRequested('refresh'));
   await advanceTime();
@@ -99,7 +101,7 @@ test('a refresh on a locked device keeps the list', async () => {
 });
 
 test('returning to the foreground reads one page when nothing changed', async () => {
-  const { store, healthSource } = await startStore({ workouts, platform: 'android' });
+  const { store, healthSource } = await startTimedStore({ workouts, platform: 'android' });
   healthSource.calls.length = 0;
   store.dispatch(appForegrounded());
   await advanceTime();
@@ -107,7 +109,7 @@ test('returning to the foreground reads one page when nothing changed', async ()
 });
 
 test('returning to the foreground finds a workout that sent no change event', async () => {
-  const { store, healthSource } = await startStore({ workouts: workouts.slice(1) }, fakes => {
+  const { store, healthSource } = await startTimedStore({ workouts: workouts.slice(1) }, fakes => {
     fakes.healthSource.subscribe = () => () => {};
   });
   healthSource.setWorkouts(workouts);
@@ -117,7 +119,7 @@ test('returning to the foreground finds a workout that sent no change event', as
 });
 
 test.each(['ios', 'android'] as const)('a revocation clears the list on %s', async platform => {
-  const { store, healthSource } = await startStore({ workouts, platform });
+  const { store, healthSource } = await startTimedStore({ workouts, platform });
   healthSource.permission = 'denied';
   store.dispatch(appForegrounded());
   await advanceTime();

@@ -1,18 +1,17 @@
 import type { FakeServiceOptions } from '../dev/createFakeServices';
+import { subscribeToDevice } from '../src/store/lifecycle';
 import { createTestServices, type TestServices } from './createTestServices';
-import { createDependencies, createStore } from '../src/store/createStore';
-import { startApp, subscribeToDevice } from '../src/store/lifecycle';
+import { startTestStore } from './startTestStore';
 
-/** Needs fake timers. Resolves once the launch has no work left. */
-export async function startStore(
+/** For tests with fake timers: a store that receives device events and has finished launching. */
+export async function startTimedStore(
   options: FakeServiceOptions,
   prepare?: (services: TestServices) => void,
 ) {
   const services = createTestServices(options);
   prepare?.(services);
-  const store = createStore(createDependencies(services));
+  const store = await startTestStore(services);
   store.dispatch(subscribeToDevice());
-  await store.dispatch(startApp());
   await advanceTime();
   return { store, ...services };
 }
