@@ -3,14 +3,14 @@
     <string name="app_name">Pacepin</string>
 
     <string name="privacy_title">Your privacy in Pacepin</string>
-    <string name="privacy_summary">Pacepin has no account and no server. Your workouts, photos and videos are handled on this device.</string>
+    <string name="privacy_summary">Pacepin has no account and no server. Your workouts, photos and videos are never uploaded to us.</string>
     <string name="privacy_health_heading">Health data</string>
-    <string name="privacy_health_body">Pacepin reads your workouts with their routes, distance, heart rate and calories. It uses them to list your workouts, find the photos you took along the way, and draw overlays. It never writes health data, and never sells it or uses it for ads.</string>
+    <string name="privacy_health_body">With your permission, Pacepin reads workouts, routes, distance, energy and heart rate from Health Connect, to show them, match your photos and make the overlays and GPX files you ask for. It never writes health data or asks where you are now. Health data is never sold or used for advertising.</string>
     <string name="privacy_media_heading">Photos and videos</string>
-    <string name="privacy_media_body">Pacepin reads when and where they were taken. It changes a location only after you confirm, and you can undo the change.</string>
+    <string name="privacy_media_body">Matching and editing happen on this device. Pacepin changes a location only after you confirm it, and keeps the previous one so that you can undo. If your library syncs with a cloud service, changed locations and new files can sync too.</string>
     <string name="privacy_sharing_heading">What leaves this device</string>
-    <string name="privacy_sharing_body">Google Maps receives the area that a map shows. Google Play handles purchases. Crash reports go to Sentry without locations, file names, health values or media. Overlays and GPX files can show your route and workout data, and you decide who gets them.</string>
+    <string name="privacy_sharing_body">Google Maps receives the area on a map, your IP address, and device and usage details. Google Play handles payments. Crash reports can go to Sentry, which sees your IP address; they hold no coordinates, file names, photos, videos or health values. Overlays and GPX files can reveal where you were, when, and your workout data. They go only where you save or share them.</string>
     <string name="privacy_control_heading">Your choices</string>
-    <string name="privacy_control_body">You can withdraw access at any time in Health Connect and in Android settings. Unlocks, history and settings stay on this device, are never backed up, and are deleted when you uninstall Pacepin.</string>
+    <string name="privacy_control_body">You can withdraw access at any time in Health Connect and in Android settings. Pacepin stores your settings, unlocks and history, which holds each corrected photo’s previous and new location. None of it is backed up or moved to a new device, and deleting Pacepin erases it.</string>
     <string name="privacy_done">Done</string>
 </resources>
