@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { PageGlow } from '../components/common/PageGlow';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
-import { FilterButton } from '../components/workouts/FilterButton';
+import { FilterSheet } from '../components/workouts/FilterSheet';
 import { useMediaIndexing } from '../components/workouts/useMediaIndexing';
 import { WorkoutList } from '../components/workouts/WorkoutList';
 
@@ -17,7 +17,7 @@ export function WorkoutsScreen(props: WorkoutsScreenProps): ReactElement {
   return (
     <Screen>
       <PageGlow />
-      <TabHeader title="Workouts" trailing={<FilterButton />} />
+      <TabHeader title="Workouts" trailing={<FilterSheet />} />
       <WorkoutList {...props} />
     </Screen>
   );

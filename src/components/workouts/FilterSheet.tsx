@@ -1,104 +1,68 @@
-import Images from 'lucide-react-native/icons/images';
-import Route from 'lucide-react-native/icons/route';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ACTIVITIES } from '../../domain/activities';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatCount } from '../../domain/format/text';
-import {
-  NO_FILTER,
-  isFilterActive,
-  toggleActivityType,
-  type WorkoutFilter,
-} from '../../domain/workouts/filter';
+import { NO_FILTER } from '../../domain/workouts/filter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectFilteredWorkoutCount } from '../../store/workouts/listSelectors';
 import {
-  selectActivityTypes,
-  selectFilteredWorkoutCount,
-} from '../../store/workouts/listSelectors';
-import { filterChanged, selectFilter } from '../../store/workouts/workoutsSlice';
-import { activityColors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
-import { ACTIVITY_ICONS } from '../common/activityIcons';
+  filterChanged,
+  selectHasWorkouts,
+  selectIsFiltered,
+} from '../../store/workouts/workoutsSlice';
 import { Button } from '../common/Button';
-import { Chip } from '../common/Chip';
-import { ListGroup } from '../common/ListGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
-import { SwitchRow } from '../common/SwitchRow';
+import { FilterControls } from './FilterControls';
 
-export interface FilterSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-}
-
-/** Each change applies to the list at once. */
-export function FilterSheet({ isOpen, onClose }: FilterSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const filter = useAppSelector(selectFilter);
-  const activityTypes = useAppSelector(selectActivityTypes);
-  const workoutCount = useAppSelector(selectFilteredWorkoutCount);
-  const applyFilter = (nextFilter: WorkoutFilter): void => {
-    dispatch(filterChanged(nextFilter));
-  };
+/** The filter button and the sheet that it opens. Each change applies to the list at once. */
+export function FilterSheet(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
   return (
-    <Sheet
-      isOpen={isOpen}
-      title="Filter workouts"
-      onClosed={onClose}
-      actions={
-        <>
-          <Button
-            label={workoutCount > 0 ? `Show ${formatCount(workoutCount, 'workout')}` : 'Done'}
-            onPress={onClose}
-          />
-          <Button
-            label="Reset"
-            variant="quiet"
-            isDisabled={!isFilterActive(filter)}
-            onPress={() => applyFilter(NO_FILTER)}
-          />
-        </>
-      }
-    >
-      <View style={styles.activities}>
-        <SectionHeader title="Activity" />
-        <View style={chipStyles.chips}>
-          {activityTypes.map(type => (
-            <Chip
-              key={type}
-              label={ACTIVITIES[type].label}
-              icon={ACTIVITY_ICONS[type]}
-              color={activityColors[type]}
-              isSelected={filter.activityTypes.includes(type)}
-              onPress={() => applyFilter(toggleActivityType(filter, type))}
-            />
-          ))}
-        </View>
-      </View>
-      <ListGroup>
-        <SwitchRow
-          icon={Route}
-          label="Has route"
-          description="Recorded with GPS"
-          isOn={filter.requiresRoute}
-          onChange={requiresRoute => applyFilter({ ...filter, requiresRoute })}
-        />
-        <SwitchRow
-          icon={Images}
-          label="Has media"
-          description="Photos or videos taken on the way"
-          isOn={filter.requiresMedia}
-          onChange={requiresMedia => applyFilter({ ...filter, requiresMedia })}
-        />
-      </ListGroup>
-    </Sheet>
+    <View>
+      <FilterButton onPress={() => setIsOpen(true)} />
+      <Sheet
+        isOpen={isOpen}
+        title="Filter workouts"
+        actions={<FilterActions onDone={closeSheet} />}
+        onClosed={closeSheet}
+      >
+        <FilterControls />
+      </Sheet>
+    </View>
   );
 }
 
-export const chipStyles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-});
+function FilterButton({ onPress }: { onPress: () => void }): ReactElement | null {
+  const hasWorkouts = useAppSelector(selectHasWorkouts);
+  const isFiltered = useAppSelector(selectIsFiltered);
+  return hasWorkouts ? (
+    <IconButton
+      icon={SlidersHorizontal}
+      accessibilityLabel="Filter workouts"
+      isActive={isFiltered}
+      onPress={onPress}
+    />
+  ) : null;
+}
 
-const styles = StyleSheet.create({
-  activities: { gap: spacing.xs },
-});
+function FilterActions({ onDone }: { onDone: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const isFiltered = useAppSelector(selectIsFiltered);
+  const workoutCount = useAppSelector(selectFilteredWorkoutCount);
+  return (
+    <>
+      <Button
+        label={workoutCount > 0 ? `Show ${formatCount(workoutCount, 'workout')}` : 'Done'}
+        onPress={onDone}
+      />
+      <Button
+        label="Reset"
+        variant="quiet"
+        isDisabled={!isFiltered}
+        onPress={() => dispatch(filterChanged(NO_FILTER))}
+      />
+    </>
+  );
+}

@@ -1,10 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../domain/format/text';
+import type { WorkoutFilter } from '../../domain/workouts/filter';
 import { formatMonth, type WorkoutListItem } from '../../domain/workouts/listItems';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsListLoading, selectListItems } from '../../store/workouts/listSelectors';
+import {
+  selectFilteredWorkoutCount,
+  selectIsListLoading,
+  selectListItems,
+} from '../../store/workouts/listSelectors';
 import { refreshLibrary } from '../../store/workouts/refreshing';
 import { selectFilter, selectLoadState } from '../../store/workouts/workoutsSlice';
 import { colors } from '../../theme/colors';
@@ -27,14 +32,20 @@ export interface WorkoutListProps {
   onSelectWorkout: (workoutId: string) => void;
 }
 
-export function WorkoutList({
+/** A filter control responds first, and the rows follow in an interruptible render. */
+export function WorkoutList(props: WorkoutListProps): ReactElement {
+  const filter = useDeferredValue(useAppSelector(selectFilter));
+  return <FilteredList {...props} filter={filter} />;
+}
+
+const FilteredList = memo(function FilteredFlashList({
+  filter,
   selectedWorkoutId,
   onSelectWorkout,
-}: WorkoutListProps): ReactElement {
+}: WorkoutListProps & { filter: WorkoutFilter }): ReactElement {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<WorkoutListItem>>(null);
-  const items = useAppSelector(selectListItems);
-  const filter = useAppSelector(selectFilter);
+  const items = useAppSelector(state => selectListItems(state, filter));
   const isRefreshing = useAppSelector(state => {
     const load = selectLoadState(state);
     return load.status === 'loading' && load.isRefreshing;
@@ -73,7 +84,7 @@ export function WorkoutList({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       maintainVisibleContentPosition={UNANCHORED}
-      ListHeaderComponent={WorkoutListHeader}
+      ListHeaderComponent={<WorkoutListHeader filter={filter} />}
       ListEmptyComponent={EmptyList}
       ListFooterComponent={ListFooter}
       contentContainerStyle={styles.content}
@@ -88,7 +99,7 @@ export function WorkoutList({
       }
     />
   );
-}
+});
 
 function EmptyList(): ReactElement {
   const status = useEmptyListStatus();
@@ -106,7 +117,7 @@ function EmptyList(): ReactElement {
 
 function ListFooter(): ReactElement {
   const isLoadingMore = useAppSelector(
-    state => selectIsListLoading(state) && selectListItems(state).length > 0,
+    state => selectIsListLoading(state) && selectFilteredWorkoutCount(state) > 0,
   );
   return (
     <View style={styles.footer}>

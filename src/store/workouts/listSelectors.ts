@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listActivityTypes, matchesFilter } from '../../domain/workouts/filter';
+import type { Workout } from '../../domain/types';
+import { listActivityTypes, matchesFilter, type WorkoutFilter } from '../../domain/workouts/filter';
 import { buildListItems, groupByMonth } from '../../domain/workouts/listItems';
 import type { RootState } from '../types';
 import { LATEST_ONLY, selectIsMatching, selectMatches } from './mediaIndexSelectors';
@@ -7,25 +8,39 @@ import { selectFilter, selectLoadState, selectWorkouts } from './workoutsSlice';
 
 const selectMonthGroups = createSelector([selectWorkouts], groupByMonth, LATEST_ONLY);
 
-export const selectListItems = createSelector(
-  [
-    selectMonthGroups,
-    selectFilter,
-    // Without the media filter, indexing does not rebuild the list.
-    (state: RootState) => (selectFilter(state).requiresMedia ? selectMatches(state) : null),
-  ],
-  (groups, filter, matches) =>
-    buildListItems(groups, workout =>
+/** Each caller needs its own, because the list's filter can lag behind the state's. */
+function createPredicateSelector(): (
+  state: RootState,
+  filter: WorkoutFilter,
+) => (workout: Workout) => boolean {
+  return createSelector(
+    [
+      (_state: RootState, filter: WorkoutFilter) => filter,
+      // Without the media filter, indexing does not rebuild the list.
+      (state: RootState, filter: WorkoutFilter) =>
+        filter.requiresMedia ? selectMatches(state) : null,
+    ],
+    (filter, matches) => (workout: Workout) =>
       matchesFilter(workout, filter, (matches?.[workout.id]?.tally.items.length ?? 0) > 0),
-    ),
+    LATEST_ONLY,
+  );
+}
+
+export const selectListItems = createSelector(
+  [selectMonthGroups, createPredicateSelector()],
+  buildListItems,
   LATEST_ONLY,
 );
 
-export const selectFilteredWorkoutCount = createSelector(
-  [selectListItems],
-  items => items.reduce((count, item) => count + (item.type === 'workout' ? 1 : 0), 0),
+const selectCountForFilter = createSelector(
+  [selectWorkouts, createPredicateSelector()],
+  (workouts, isIncluded) => workouts.filter(isIncluded).length,
   LATEST_ONLY,
 );
+
+export function selectFilteredWorkoutCount(state: RootState): number {
+  return selectCountForFilter(state, selectFilter(state));
+}
 
 export const selectActivityTypes = createSelector([selectWorkouts], listActivityTypes, LATEST_ONLY);
 

@@ -21,7 +21,7 @@ import {
 import { selectWorkouts } from './workoutsSlice';
 
 /** Workouts per library query. It is at least the health store's page size. */
-const MATCH_BATCH_SIZE = 250;
+const MATCH_BATCH_SIZE = 200;
 /** Items per state update. */
 const LOCATION_BATCH_SIZE = 1000;
 /** Items per `getAssets` call, so that another screen's call never waits long behind one. */

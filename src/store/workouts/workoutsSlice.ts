@@ -1,6 +1,11 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Workout } from '../../domain/types';
-import { NO_FILTER, type WorkoutFilter } from '../../domain/workouts/filter';
+import type { ActivityType, Workout } from '../../domain/types';
+import {
+  NO_FILTER,
+  isFilterActive,
+  toggleActivityType,
+  type WorkoutFilter,
+} from '../../domain/workouts/filter';
 import type { ServiceErrorCode } from '../../services/ServiceError';
 
 /** How far a load got. */
@@ -53,8 +58,11 @@ export const workoutsSlice = createSlice({
     loadFailed(state, action: PayloadAction<{ errorCode: ServiceErrorCode; cursor: LoadCursor }>) {
       state.load = { status: 'failed', ...action.payload };
     },
-    filterChanged(state, action: PayloadAction<WorkoutFilter>) {
-      state.filter = action.payload;
+    filterChanged(state, action: PayloadAction<Partial<WorkoutFilter>>) {
+      Object.assign(state.filter, action.payload);
+    },
+    activityToggled(state, action: PayloadAction<ActivityType>) {
+      state.filter = toggleActivityType(state.filter, action.payload);
     },
   },
   selectors: {
@@ -62,12 +70,19 @@ export const workoutsSlice = createSlice({
     selectHasWorkouts: state => state.workouts.length > 0,
     selectLoadState: state => state.load,
     selectFilter: state => state.filter,
+    selectIsFiltered: state => isFilterActive(state.filter),
   },
 });
 
-export const { loadRequested, workoutsLoaded, loadFailed, filterChanged } = workoutsSlice.actions;
-export const { selectWorkouts, selectHasWorkouts, selectLoadState, selectFilter } =
-  workoutsSlice.selectors;
+export const { loadRequested, workoutsLoaded, loadFailed, filterChanged, activityToggled } =
+  workoutsSlice.actions;
+export const {
+  selectWorkouts,
+  selectHasWorkouts,
+  selectLoadState,
+  selectFilter,
+  selectIsFiltered,
+} = workoutsSlice.selectors;
 
 const selectWorkoutsById = createSelector(
   [selectWorkouts],
