@@ -12,7 +12,7 @@ const ALBUMS: FakeAlbum[] = [
   {
     albumId: 'album-alps',
     title: 'Alps',
-    assetIds: ['showcase-hike/correct', 'camera-hike/phone-1', 'camera-hike/phone-2'],
+    assetIds: ['showcase-hike/missing-1', 'camera-hike/phone-1', 'camera-hike/phone-2'],
   },
   {
     albumId: 'album-city',

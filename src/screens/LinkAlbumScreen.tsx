@@ -5,9 +5,8 @@ import { AlbumPicker } from '../components/albums/AlbumPicker';
 import { LinkedAlbumCard } from '../components/albums/LinkedAlbumCard';
 import { useAlbumLink } from '../components/albums/useAlbumLink';
 import { AppText } from '../components/common/AppText';
-import { Screen, ScreenScrollView } from '../components/common/Screen';
+import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
-import { useToast } from '../components/common/ToastProvider';
 import { WorkoutLoader } from '../components/common/WorkoutLoader';
 import { formatWorkoutTitle } from '../domain/format/dates';
 import type { Workout } from '../domain/types';
@@ -35,7 +34,6 @@ export function LinkAlbumScreen({ route }: ScreenPropsOf<'LinkAlbum'>): ReactEle
 
 function LinkAlbumContent({ workout }: { workout: Workout }): ReactElement {
   const { mediaLibrary, haptics } = useServices();
-  const showToast = useToast();
   const hasFullAccess = useAppSelector(selectMediaStatus).access === 'full';
   const link = useAlbumLink(workout.id);
   const timeline = useTimeline(workout);
@@ -43,12 +41,7 @@ function LinkAlbumContent({ workout }: { workout: Workout }): ReactElement {
   const [targetAlbum, setTargetAlbum] = useState<Pick<Album, 'albumId' | 'title'> | null>(null);
 
   if (!hasFullAccess) {
-    return (
-      <ScreenScrollView>
-        {link && <LinkedAlbumCard link={link} />}
-        <AlbumAccessNotice />
-      </ScreenScrollView>
-    );
+    return <AlbumAccessNotice link={link} />;
   }
 
   const items = timeline.status === 'ready' ? timeline.entries.map(entry => entry.item) : [];
@@ -58,8 +51,6 @@ function LinkAlbumContent({ workout }: { workout: Workout }): ReactElement {
     haptics.trigger('commit');
     if (canAddItems) {
       setTargetAlbum(album);
-    } else {
-      showToast({ tone: 'success', message: `Linked to “${album.title}”.` });
     }
   };
 

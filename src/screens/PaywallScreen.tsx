@@ -1,26 +1,27 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { BillingNotices } from '../components/billing/BillingNotices';
 import { OfferPicker } from '../components/billing/OfferPicker';
 import { PaywallLayout } from '../components/billing/PaywallLayout';
 import { PaywallLinks } from '../components/billing/PaywallLinks';
-import { ProBenefits } from '../components/billing/ProBenefits';
+import { ProPitch } from '../components/billing/ProPitch';
 import { useBillingActions } from '../components/billing/useBillingActions';
-import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';
 import { describePlan, listPurchasableProducts } from '../domain/billing/entitlement';
+import type { ProductType } from '../domain/types';
 import type { ScreenPropsOf } from '../navigation/types';
 import { selectEntitlement } from '../store/billing/entitlement';
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme/colors';
-import { spacing } from '../theme/layout';
 
 export function PaywallScreen({ navigation }: ScreenPropsOf<'Paywall'>): ReactElement {
   const entitlement = useAppSelector(selectEntitlement);
   const [wasProOnOpening] = useState(entitlement.pro);
+  // Held here, because the layout remounts its content when the device rotates.
+  const [selectedType, setSelectedType] = useState<ProductType>('monthly');
   const closePaywall = (): void => {
     // A purchase can finish after the user has left this screen.
     if (navigation.isFocused()) {
@@ -33,21 +34,14 @@ export function PaywallScreen({ navigation }: ScreenPropsOf<'Paywall'>): ReactEl
   const productTypes = pro && !wasProOnOpening ? [] : listPurchasableProducts(entitlement);
 
   return (
-    <PaywallLayout onClose={closePaywall}>
-      <View style={styles.heading}>
-        <AppText variant="eyebrow" color={colors.pro}>
-          Pacepin Pro
-        </AppText>
-        <AppText role="heading" variant="display">
-          {pro ? 'You have Pro' : 'Every workout,\nready to share'}
-        </AppText>
-      </View>
-      <ProBenefits />
+    <PaywallLayout pitch={<ProPitch isPro={pro} />} onClose={closePaywall}>
       {pro && (
         <ListGroup>
           <ListRow icon={Crown} iconColor={colors.pro} label={describePlan(entitlement)} />
           {hasActiveSubscription && (
             <ListRow
+              icon={CreditCard}
+              iconColor={colors.pro}
               label="Manage subscription"
               description={
                 productTypes.length > 0 ? 'Buying lifetime doesn’t cancel it.' : undefined
@@ -59,7 +53,12 @@ export function PaywallScreen({ navigation }: ScreenPropsOf<'Paywall'>): ReactEl
       )}
       <BillingNotices />
       {productTypes.length > 0 ? (
-        <OfferPicker productTypes={productTypes} actions={actions} />
+        <OfferPicker
+          productTypes={productTypes}
+          selectedType={selectedType}
+          onSelect={setSelectedType}
+          actions={actions}
+        />
       ) : (
         <Button label="Done" variant="pro" onPress={closePaywall} />
       )}
@@ -67,7 +66,3 @@ export function PaywallScreen({ navigation }: ScreenPropsOf<'Paywall'>): ReactEl
     </PaywallLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
-});

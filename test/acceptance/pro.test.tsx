@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ONBOARDED_VALUES } from '../../dev/onboardedValues';
 import {
   buildThreeHikes,
   openSettings,
@@ -49,9 +48,10 @@ test('acceptance check 12: a reinstall has no unlocks, and Restore brings back P
   expect(readStoredRecords(services, 'unlocks')).toHaveLength(1);
   services.billing.account.ownedProducts = ['monthly'];
 
-  services.storage.values = new Map(Object.entries(ONBOARDED_VALUES));
+  services.storage.values.clear();
   services.billing.isRestoreRequired = true;
   await restartApp();
+  await pressEnabledButton('See my workouts');
 
   expect(await screen.findByTestId('workout-a')).toHaveAccessibleName(/, locked/);
   await openSettings();

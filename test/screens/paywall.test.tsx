@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DEVICE_SIZES } from '../../dev/preview/devices';
 import { openSettings, pressEnabledButton } from '../exportFlows';
-import { flushUpdates, renderApp, setAppState } from '../renderApp';
+import { flushUpdates, renderApp, setAppState, setWindowSize } from '../renderApp';
 
 async function openPaywall(options = {}, buttonName = 'See Pacepin Pro') {
   const { services } = await renderApp(options);
@@ -37,6 +38,13 @@ describe('Paywall', () => {
     await pressEnabledButton('Buy lifetime');
     expect(await screen.findByRole('heading', { name: 'Pacepin Pro' })).toBeOnTheScreen();
     expect(billing.account.ownedProducts).toEqual(['lifetime']);
+  });
+
+  test('keeps the selected offer when the device rotates', async () => {
+    await openPaywall();
+    fireEvent.press(await screen.findByRole('radio', { name: /Lifetime/ }));
+    setWindowSize(DEVICE_SIZES.landscape);
+    expect(await screen.findByRole('radio', { name: /Lifetime/ })).toBeChecked();
   });
 
   test('disables its buttons while the store is slow', async () => {

@@ -14,9 +14,9 @@ import { Sheet } from '../common/Sheet';
 import { useToast } from '../common/ToastProvider';
 import { Thumbnail } from '../media/Thumbnail';
 
-/** Four fit a 320-point window. */
-const PREVIEW_COUNT = 4;
-const PREVIEW_SIZE = 66;
+/** Enough to fill the widest sheet. A narrower one crops the strip. */
+const PREVIEW_COUNT = 7;
+const PREVIEW_SIZE = 72;
 
 export interface AddItemsSheetProps {
   album: Pick<Album, 'albumId' | 'title'>;
@@ -51,7 +51,7 @@ export function AddItemsSheet({ album, items, onClosed }: AddItemsSheetProps): R
     <Sheet
       isOpen={status !== 'closing'}
       title={`Add ${countText}?`}
-      message={`“${album.title}” is linked. What you shot during this workout can go in it too, with nothing copied or moved.`}
+      message={`“${album.title}” is linked. What you shot during this workout can go in it too.`}
       isDismissible={status !== 'adding'}
       onClosed={onClosed}
       actions={
@@ -89,5 +89,5 @@ export function AddItemsSheet({ album, items, onClosed }: AddItemsSheetProps): R
 }
 
 const styles = StyleSheet.create({
-  previews: { flexDirection: 'row', gap: spacing.sm },
+  previews: { flexDirection: 'row', gap: spacing.sm, overflow: 'hidden' },
 });

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeOffer } from '../../domain/billing/offerText';
 import type { ProductType } from '../../domain/types';
@@ -17,13 +17,20 @@ import type { BillingActions } from './useBillingActions';
 
 export interface OfferPickerProps {
   productTypes: ProductType[];
+  /** The first offer is selected when this is not among the offers. */
+  selectedType: ProductType;
+  onSelect: (productType: ProductType) => void;
   actions: BillingActions;
 }
 
 /** The store's offers for `productTypes`, and the button that buys the selected one. */
-export function OfferPicker({ productTypes, actions }: OfferPickerProps): ReactElement {
+export function OfferPicker({
+  productTypes,
+  selectedType,
+  onSelect,
+  actions,
+}: OfferPickerProps): ReactElement {
   const { data = [], error, isFetching, refetch } = useGetOffersQuery();
-  const [selectedType, setSelectedType] = useState<ProductType | null>(null);
   const offers = productTypes.flatMap(type => data.filter(offer => offer.productType === type));
 
   if (isFetching) {
@@ -68,7 +75,7 @@ export function OfferPicker({ productTypes, actions }: OfferPickerProps): ReactE
             offer={offer}
             isSelected={offer === selectedOffer}
             isDisabled={activeAction !== null}
-            onSelect={() => setSelectedType(offer.productType)}
+            onSelect={() => onSelect(offer.productType)}
           />
         ))}
       </View>

@@ -8,43 +8,50 @@ import { IconButton } from '../common/IconButton';
 import { RouteArtwork } from '../common/RouteArtwork';
 import { useIsWideWindow } from '../common/useIsWideWindow';
 
-const MIN_ARTWORK_HEIGHT = 110;
+const MIN_ARTWORK_HEIGHT = 84;
+/** The window height that the pitch and the offers need in one column. */
+const SINGLE_COLUMN_MIN_HEIGHT = 520;
 
 export interface PaywallLayoutProps {
+  pitch: ReactNode;
   children: ReactNode;
   onClose: () => void;
 }
 
-/** The artwork takes the space that the content leaves: above it, or beside it in landscape. */
-export function PaywallLayout({ children, onClose }: PaywallLayoutProps): ReactElement {
-  const { top, right, bottom } = useSafeAreaInsets();
+/** One column under the artwork, or two panes in a wide landscape window. */
+export function PaywallLayout({ pitch, children, onClose }: PaywallLayoutProps): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isSideBySide = useIsWideWindow() && width > height;
-  const paddingBottom = Math.max(bottom, spacing.sm);
+  const hasTwoPanes = useIsWideWindow() && width > height;
+  const isShort = height < SINGLE_COLUMN_MIN_HEIGHT;
+  const sidePadding = { paddingTop: top + spacing.lg, paddingBottom: bottom };
   return (
     <View style={styles.page}>
-      {isSideBySide ? (
+      {!hasTwoPanes && (
+        <ArtworkPane paddingLeft={left} paddingRight={right}>
+          {pitch}
+          {children}
+        </ArtworkPane>
+      )}
+      {hasTwoPanes && (
         <>
-          <RouteArtwork routeColor={colors.pro} fadeEdge="right" style={styles.sideArtwork} />
+          {isShort ? (
+            <ArtworkPane paddingLeft={left} paddingRight={0}>
+              {pitch}
+            </ArtworkPane>
+          ) : (
+            <RouteArtwork routeColor={colors.pro} fadeEdge="right" style={styles.pane} />
+          )}
           <ScrollView
-            style={[styles.sidePane, { marginRight: right }]}
-            contentContainerStyle={[
-              styles.sideContent,
-              { paddingTop: top + spacing.lg, paddingBottom },
-            ]}
+            style={[styles.pane, styles.sidePane, { marginRight: right }]}
+            contentContainerStyle={[styles.sideContent, sidePadding]}
           >
-            <View style={styles.column}>{children}</View>
+            <View style={styles.column}>
+              {!isShort && pitch}
+              {children}
+            </View>
           </ScrollView>
         </>
-      ) : (
-        <ScrollView bounces={false} contentContainerStyle={[styles.stack, { paddingBottom }]}>
-          <RouteArtwork
-            routeColor={colors.pro}
-            topInset={top}
-            style={[styles.stack, { minHeight: top + MIN_ARTWORK_HEIGHT }]}
-          />
-          <View style={styles.column}>{children}</View>
-        </ScrollView>
       )}
       <View style={[styles.close, { top: top + spacing.sm, right: right + spacing.lg }]}>
         <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
@@ -53,11 +60,35 @@ export function PaywallLayout({ children, onClose }: PaywallLayoutProps): ReactE
   );
 }
 
+interface ArtworkPaneProps {
+  children: ReactNode;
+  paddingLeft: number;
+  paddingRight: number;
+}
+
+/** The artwork takes the height that `children` leave. */
+function ArtworkPane({ children, ...sideInsets }: ArtworkPaneProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const paddingBottom = Math.max(bottom, spacing.sm);
+  return (
+    <ScrollView bounces={false} style={styles.pane} contentContainerStyle={styles.growing}>
+      <RouteArtwork
+        routeColor={colors.pro}
+        topInset={top}
+        style={[styles.growing, { minHeight: top + MIN_ARTWORK_HEIGHT }]}
+      />
+      <View style={[sideInsets, { paddingBottom }]}>
+        <View style={styles.column}>{children}</View>
+      </View>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
-  stack: { flexGrow: 1 },
-  sideArtwork: { flex: 1 },
-  sidePane: { flex: 1, maxWidth: sizes.sheetMaxWidth },
+  pane: { flex: 1 },
+  growing: { flexGrow: 1 },
+  sidePane: { maxWidth: sizes.sheetMaxWidth },
   // The right padding keeps the content clear of the close button.
   sideContent: { flexGrow: 1, justifyContent: 'center', paddingRight: spacing.page + spacing.xs },
   column: {

@@ -41,7 +41,11 @@ export function useBillingActions(onCompleted?: () => void): BillingActions {
           return;
         }
         if (result.entitlement.pro) {
-          reportPro(result.entitlement, 'Welcome to Pacepin Pro.');
+          const isLifetime = offer.productType === 'lifetime';
+          reportPro(
+            result.entitlement,
+            isLifetime ? 'Pro is yours to keep.' : 'Welcome to Pacepin Pro.',
+          );
         } else {
           showToast({ tone: 'info', message: 'The store hasn’t confirmed Pro yet. Try Restore.' });
         }

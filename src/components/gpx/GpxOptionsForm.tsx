@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import FileCode from 'lucide-react-native/icons/file-code';
-import Info from 'lucide-react-native/icons/info';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
 import { formatDistance, formatQuantity } from '../../domain/format/quantities';
@@ -9,7 +8,6 @@ import { getGpxFileName, hasElevation, type GpxOptions } from '../../domain/gpx/
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitSystem } from '../../store/settings';
 import { colors } from '../../theme/colors';
-import { Banner } from '../common/Banner';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
@@ -43,9 +41,13 @@ export function GpxOptionsForm({
       <ListGroup>
         <SwitchRow
           icon={Clock}
-          iconColor={colors.info}
+          iconColor={options.includeTimestamps ? colors.info : colors.warning}
           label="Include timestamps"
-          description="When you passed each point"
+          description={
+            options.includeTimestamps
+              ? 'When you passed each point'
+              : 'Activity sites need timestamps'
+          }
           isOn={options.includeTimestamps}
           onChange={includeTimestamps => onChange({ ...options, includeTimestamps })}
         />
@@ -67,12 +69,6 @@ export function GpxOptionsForm({
           />
         )}
       </ListGroup>
-      {!options.includeTimestamps && (
-        <Banner
-          icon={Info}
-          message="Activity sites need timestamps to import a workout. Without them, the file is a route to follow."
-        />
-      )}
     </>
   );
 }

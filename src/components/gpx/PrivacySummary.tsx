@@ -31,7 +31,7 @@ export function PrivacySummary({
     : `This route is too short to share without the ${radius} at each end.`;
   const timesNote = options.includeTimestamps
     ? 'The file includes the time at every point.'
-    : 'The file has no times, but its name shows the date.';
+    : 'The file has no times, so activity sites may refuse it. Its name still shows the date.';
   const elevationNote =
     options.includeElevation && hasElevation(track) ? 'Elevation is included.' : 'No elevation.';
   return (

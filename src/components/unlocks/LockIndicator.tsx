@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Workout } from '../../domain/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsExportAllowed } from '../../store/unlocks/unlocks';
@@ -13,19 +12,15 @@ export interface LockIndicatorProps {
   workout: Workout;
 }
 
-/** The lock state in a list row. A workout without a route has nothing to export, and shows none. */
+/** Decorative: the row's label states the lock. A workout without a route has nothing to lock. */
 export function LockIndicator({ workout }: LockIndicatorProps): ReactElement | null {
   const isAllowed = useAppSelector(state => selectIsExportAllowed(state, workout));
   if (!workout.hasRoute) {
     return null;
   }
-  return (
-    <View accessible role="img" aria-label={isAllowed ? 'Unlocked' : 'Locked'}>
-      {isAllowed ? (
-        <LockOpen size={ICON_SIZE} color={colors.action} />
-      ) : (
-        <Lock size={ICON_SIZE} color={colors.muted} />
-      )}
-    </View>
+  return isAllowed ? (
+    <LockOpen size={ICON_SIZE} color={colors.action} />
+  ) : (
+    <Lock size={ICON_SIZE} color={colors.muted} />
   );
 }

@@ -1,54 +1,58 @@
-import { createTestServices } from '../../../../test/createTestServices';
-import { startTestStore } from '../../../../test/startTestStore';
+import { startStore } from '../../../../test/startStore';
 import { refreshEntitlement, selectIsPro } from '../entitlement';
 import { purchaseOffer } from '../purchases';
 
 /** Starts a refresh that holds the store's current answer until the returned function is called. */
-async function startDelayedRefresh(services, dispatch) {
+async function startDelayedRefresh(services, store) {
   const entitlement = await services.billing.getEntitlement();
   let resolveAnswer;
   jest
     .spyOn(services.billing, 'getEntitlement')
     .mockReturnValueOnce(new Promise(resolve => (resolveAnswer = resolve)));
-  const refresh = dispatch(refreshEntitlement());
+  const refresh = store.dispatch(refreshEntitlement());
   return () => {
     resolveAnswer(entitlement);
     return refresh;
   };
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 test('the stored entitlement applies while the store is unreachable', async () => {
-  const services = createTestServices({ ownedProducts: ['monthly'] });
-  await startTestStore(services);
-  services.billing.mode = 'offline';
-  expect(selectIsPro((await startTestStore(services)).getState())).toBe(true);
+  const { storage } = await startStore({ ownedProducts: ['monthly'] });
+  const storedValues = Object.fromEntries(storage.values);
+  const { store } = await startStore({ storedValues }, ({ billing }) => (billing.mode = 'offline'));
+  expect(selectIsPro(store.getState())).toBe(true);
 });
 
 test('an answer requested before a purchase does not remove Pro', async () => {
-  const services = createTestServices();
-  const { dispatch, getState } = await startTestStore(services);
-  const finishRefresh = await startDelayedRefresh(services, dispatch);
+  const { store, ...services } = await startStore({});
+  const finishRefresh = await startDelayedRefresh(services, store);
   const [offer] = await services.billing.getOffers();
-  await dispatch(purchaseOffer(offer));
+  await store.dispatch(purchaseOffer(offer));
   await finishRefresh();
-  expect(selectIsPro(getState())).toBe(true);
+  expect(selectIsPro(store.getState())).toBe(true);
 });
 
 test('an answer that arrives after a later one is dropped', async () => {
-  const services = createTestServices({ ownedProducts: ['monthly'] });
-  const { dispatch, getState } = await startTestStore(services);
-  const finishRefresh = await startDelayedRefresh(services, dispatch);
+  const { store, ...services } = await startStore({ ownedProducts: ['monthly'] });
+  const finishRefresh = await startDelayedRefresh(services, store);
   services.billing.expireSubscription();
-  await dispatch(refreshEntitlement());
+  await store.dispatch(refreshEntitlement());
   await finishRefresh();
-  expect(selectIsPro(getState())).toBe(false);
+  expect(selectIsPro(store.getState())).toBe(false);
 });
 
 test('a purchase grants Pro even when it cannot be stored', async () => {
-  const services = createTestServices();
-  const { dispatch, getState } = await startTestStore(services);
+  const { store, ...services } = await startStore({});
   services.storage.errors.setItem = 'storageFull';
   const [offer] = await services.billing.getOffers();
-  await dispatch(purchaseOffer(offer));
-  expect(selectIsPro(getState())).toBe(true);
+  await store.dispatch(purchaseOffer(offer));
+  expect(selectIsPro(store.getState())).toBe(true);
 });

@@ -1,18 +1,24 @@
-import { createTestServices } from '../../../../test/createTestServices';
 import { readStoredRecords } from '../../../../test/exportFlows';
 import { buildWorkout } from '../../../../test/fixtures';
-import { startTestStore } from '../../../../test/startTestStore';
+import { startStore } from '../../../../test/startStore';
 import { EXPORT_CHUNK_SIZE, recordExport } from '../exportHistory';
 
 function recordPhotoExport(assetId: string) {
   return recordExport(buildWorkout(), { kind: 'photo', outputAssetId: assetId, bytes: 100 });
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 test('a full chunk is followed by a new one', async () => {
-  const services = createTestServices();
-  const { dispatch } = await startTestStore(services);
+  const { store, ...services } = await startStore({});
   for (let index = 0; index <= EXPORT_CHUNK_SIZE; index++) {
-    await dispatch(recordPhotoExport(`output-${index}`));
+    await store.dispatch(recordPhotoExport(`output-${index}`));
   }
   const readChunk = key => JSON.parse(services.storage.values.get(key)!).data;
   expect(readChunk('exportHistory/0')).toHaveLength(EXPORT_CHUNK_SIZE);
@@ -20,16 +26,19 @@ test('a full chunk is followed by a new one', async () => {
 });
 
 test('simultaneous exports after a restart are added to the earlier ones', async () => {
-  const services = createTestServices();
-  await (await startTestStore(services)).dispatch(recordPhotoExport('first'));
-  const { dispatch } = await startTestStore(services);
-  await Promise.all([dispatch(recordPhotoExport('second')), dispatch(recordPhotoExport('third'))]);
+  const firstLaunch = await startStore({});
+  await firstLaunch.store.dispatch(recordPhotoExport('first'));
+  const storedValues = Object.fromEntries(firstLaunch.storage.values);
+  const { store, ...services } = await startStore({ storedValues });
+  await Promise.all([
+    store.dispatch(recordPhotoExport('second')),
+    store.dispatch(recordPhotoExport('third')),
+  ]);
   const assetIds = readStoredRecords(services, 'exportHistory').map(item => item.outputAssetId);
   expect(assetIds).toEqual(['first', 'second', 'third']);
 });
 
 test('the history is not read at launch', async () => {
-  const services = createTestServices({ storedValues: { 'exportHistory/0': '{}' } });
-  await startTestStore(services);
+  const services = await startStore({ storedValues: { 'exportHistory/0': '{}' } });
   expect(services.storage.listCalls('getMany').flat(2)).not.toContain('exportHistory/0');
 });

@@ -1,6 +1,5 @@
-import { createTestServices } from '../../../../test/createTestServices';
 import { buildThreeHikes, readStoredRecords } from '../../../../test/exportFlows';
-import { startTestStore } from '../../../../test/startTestStore';
+import { startStore } from '../../../../test/startStore';
 import { refreshEntitlement } from '../../billing/entitlement';
 import { recordExport } from '../../exportHistory/exportHistory';
 import { selectIsExportAllowed, selectUnlockQuota, unlockWorkout } from '../unlocks';
@@ -9,15 +8,15 @@ const library = buildThreeHikes();
 const [workoutA, workoutB, workoutC] = library.workouts;
 const GPX_OUTPUT = { kind: 'gpx', outputAssetId: null, bytes: 100 } as const;
 
-async function startStore(options = {}) {
-  const services = createTestServices({ ...library, ...options });
-  const { dispatch, getState } = await startTestStore(services);
+async function startUnlockStore(options = {}) {
+  const { store, ...services } = await startStore({ ...library, ...options });
+  const { dispatch, getState } = store;
   const getRemainingCount = () => selectUnlockQuota(getState(), new Date()).remainingCount;
   return { services, dispatch, getState, getRemainingCount };
 }
 
 async function spendBothUnlocks(options = {}) {
-  const store = await startStore(options);
+  const store = await startUnlockStore(options);
   await store.dispatch(unlockWorkout(workoutA));
   await store.dispatch(unlockWorkout(workoutB));
   return store;
@@ -37,13 +36,13 @@ test('a third unlock in one week is refused', async () => {
 });
 
 test('a double tap spends one unlock', async () => {
-  const { dispatch, getRemainingCount } = await startStore();
+  const { dispatch, getRemainingCount } = await startUnlockStore();
   await Promise.all([dispatch(unlockWorkout(workoutA)), dispatch(unlockWorkout(workoutA))]);
   expect(getRemainingCount()).toBe(1);
 });
 
 test('three simultaneous unlocks spend two', async () => {
-  const { dispatch } = await startStore();
+  const { dispatch } = await startUnlockStore();
   const results = await Promise.all(library.workouts.map(item => dispatch(unlockWorkout(item))));
   expect(results).toEqual([true, true, false]);
 });
@@ -70,7 +69,7 @@ test.each([
 });
 
 test('a failed write spends nothing and unlocks nothing', async () => {
-  const { services, dispatch, getState, getRemainingCount } = await startStore();
+  const { services, dispatch, getState, getRemainingCount } = await startUnlockStore();
   services.storage.failNextCall('setItem', 'storageFull');
   await expect(dispatch(unlockWorkout(workoutA))).rejects.toMatchObject({ code: 'storageFull' });
   expect(getRemainingCount()).toBe(2);
@@ -78,19 +77,21 @@ test('a failed write spends nothing and unlocks nothing', async () => {
 });
 
 test('a workout without a route spends nothing', async () => {
-  const { dispatch, getRemainingCount } = await startStore({ routes: {} });
+  const { dispatch, getRemainingCount } = await startUnlockStore({ routes: {} });
   await expect(dispatch(unlockWorkout(workoutA))).rejects.toMatchObject({ code: 'notFound' });
   expect(getRemainingCount()).toBe(2);
 });
 
 test('an unlock outlasts a restart and a re-import under a new ID', async () => {
   const { services } = await spendBothUnlocks();
-  const { getState } = await startTestStore(services);
+  const { getState } = await startUnlockStore({
+    storedValues: Object.fromEntries(services.storage.values),
+  });
   expect(selectIsExportAllowed(getState(), { ...workoutA, id: 'reimported' })).toBe(true);
 });
 
 test('exports under Pro record one Pro unlock, which does not count', async () => {
-  const { services, dispatch, getRemainingCount } = await startStore({
+  const { services, dispatch, getRemainingCount } = await startUnlockStore({
     ownedProducts: ['monthly'],
   });
   await dispatch(recordExport(workoutA, GPX_OUTPUT));
@@ -100,7 +101,7 @@ test('exports under Pro record one Pro unlock, which does not count', async () =
 });
 
 test('when Pro ends, only free unlocks remain', async () => {
-  const { services, dispatch, getState } = await startStore();
+  const { services, dispatch, getState } = await startUnlockStore();
   await dispatch(unlockWorkout(workoutA));
   services.billing.account.ownedProducts = ['monthly'];
   await dispatch(refreshEntitlement());

@@ -11,9 +11,22 @@ const BENEFITS = [
   { Icon: EyeOff, text: 'Hide the Pacepin name on overlays' },
 ];
 
-export function ProBenefits(): ReactElement {
+export interface ProPitchProps {
+  isPro: boolean;
+}
+
+/** The Paywall's title and what Pro includes. */
+export function ProPitch({ isPro }: ProPitchProps): ReactElement {
   return (
-    <View style={styles.list}>
+    <View style={styles.pitch}>
+      <View style={styles.heading}>
+        <AppText variant="eyebrow" color={colors.pro}>
+          Pacepin Pro
+        </AppText>
+        <AppText role="heading" variant="display">
+          {isPro ? 'You have Pro' : 'Every workout,\nready to share'}
+        </AppText>
+      </View>
       {BENEFITS.map(({ Icon, text }) => (
         <View key={text} style={styles.benefit}>
           <Icon size={20} color={colors.pro} />
@@ -25,7 +38,8 @@ export function ProBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm + spacing.xxs },
+  pitch: { gap: spacing.sm + spacing.xxs },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });
