@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { MapMarker } from '../../src/services/MapView';
+import type { MediaLibrary } from '../../src/services/MediaLibrary';
 import { buildPhotoAt, findRow, openReview, renderReview } from '../correctionFlows';
 import { pressEnabledButton } from '../exportFlows';
 import { toIsoTime } from '../fixtures';
@@ -38,12 +39,18 @@ test('the review points out unlocated photos just outside the workout', async ()
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-test('the review reads no camera names unless an unlocated photo is just outside', async () => {
-  const { services } = await renderReview({ media: [buildPhotoAt('09:00:00')] });
+test.each([
+  ['09:30:00', false],
+  ['10:30:00', true],
+])('with an unlocated photo at %s, the review reads camera names: %s', async (time, expected) => {
+  const { services } = await renderReview({
+    media: [buildPhotoAt('09:00:00'), buildPhotoAt(time)],
+    prepare: fakes => jest.spyOn(fakes.mediaLibrary, 'getAssets'),
+  });
   await findRow('09:00');
   await flushUpdates();
-  const calls = services.mediaLibrary.listCalls('getAssets');
-  expect(calls).not.toContainEqual([expect.anything(), { includeCamera: true }]);
+  const { calls } = jest.mocked<MediaLibrary>(services.mediaLibrary).getAssets.mock;
+  expect(calls.some(([, options]) => options?.includeCamera)).toBe(expected);
 });
 
 test('the confirmation warns about items from that camera', async () => {

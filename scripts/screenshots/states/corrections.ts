@@ -86,7 +86,19 @@ export const states: ScreenshotState[] = [
   { name: 'corrections-denied', params: { photos: 'denied' }, prepare: openReview },
   { name: 'corrections-limited', params: { photos: 'limited' }, prepare: openReview },
   { name: 'corrections-error', params: { photos: 'failing' }, prepare: openReview },
-  { name: 'corrections-empty', params: { items: 0 }, prepare: openReview },
+  {
+    name: 'corrections-empty',
+    prepare: async page => {
+      await openReview(page);
+      await page.evaluate(() => {
+        const { assets } = window.fakes.mediaLibrary;
+        const threeDaysAgoMs = Date.now() - 3 * 86_400_000;
+        for (const { assetId } of assets.listVisibleAssets(threeDaysAgoMs, Date.now())) {
+          assets.deleteAsset(assetId);
+        }
+      });
+    },
+  },
   {
     name: 'corrections-locations-hidden',
     params: { platform: 'android', photos: 'locationUnreadable' },
