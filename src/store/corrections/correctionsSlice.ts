@@ -14,6 +14,7 @@ export interface WriteProgress {
   doneCount: number;
   totalCount: number;
   isCancelRequested: boolean;
+  hasDeferredLibraryChange: boolean;
 }
 
 interface CorrectionsState {
@@ -44,7 +45,12 @@ const slice = createSlice({
       state.reviewed = {};
     },
     writeStarted(state, action: PayloadAction<{ kind: WriteKind; totalCount: number }>) {
-      state.progress = { ...action.payload, doneCount: 0, isCancelRequested: false };
+      state.progress = {
+        ...action.payload,
+        doneCount: 0,
+        isCancelRequested: false,
+        hasDeferredLibraryChange: false,
+      };
     },
     writeProgressed({ progress }, action: PayloadAction<number>) {
       if (progress) {
@@ -54,6 +60,11 @@ const slice = createSlice({
     writeCancelRequested({ progress }) {
       if (progress) {
         progress.isCancelRequested = true;
+      }
+    },
+    libraryChangeDeferred({ progress }) {
+      if (progress) {
+        progress.hasDeferredLibraryChange = true;
       }
     },
     writeEnded(state, action: PayloadAction<WriteReport>) {
@@ -108,6 +119,7 @@ export const {
   writeStarted,
   writeProgressed,
   writeCancelRequested,
+  libraryChangeDeferred,
   writeEnded,
 } = slice.actions;
 export const {

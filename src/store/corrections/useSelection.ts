@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
-import type { CorrectionStatus } from '../../domain/corrections/proposals';
+import { createSelector } from '@reduxjs/toolkit';
 import { getReviewStatus, isChecked, type SelectableItem } from '../../domain/corrections/review';
 import { useAppSelector } from '../hooks';
+import type { RootState } from '../types';
 import { selectReviewedProposals } from './correctionsSlice';
 
 export interface Selection {
@@ -10,17 +10,26 @@ export interface Selection {
   skippedItems: SelectableItem[];
 }
 
+const selectSelection = createSelector(
+  [selectReviewedProposals, (_state: RootState, items: SelectableItem[]) => items],
+  (reviewed, items) => {
+    const selection: Selection = { checkedItems: [], failedItems: [], skippedItems: [] };
+    for (const item of items) {
+      const status = getReviewStatus(item.proposal, reviewed[item.proposal.assetId]);
+      if (isChecked(status)) {
+        selection.checkedItems.push(item);
+      }
+      if (status === 'failed') {
+        selection.failedItems.push(item);
+      } else if (status === 'skipped') {
+        selection.skippedItems.push(item);
+      }
+    }
+    return selection;
+  },
+);
+
 /** Renders its caller on every toggle, so the list itself must not use it. */
 export function useSelection(items: SelectableItem[]): Selection {
-  const reviewed = useAppSelector(selectReviewedProposals);
-  return useMemo(() => {
-    const reviewedItems = items.filter(({ item }) => reviewed[item.assetId]);
-    const getStatus = ({ proposal }: SelectableItem): CorrectionStatus =>
-      getReviewStatus(proposal, reviewed[proposal.assetId]);
-    return {
-      checkedItems: reviewedItems.filter(item => isChecked(getStatus(item))),
-      failedItems: reviewedItems.filter(item => getStatus(item) === 'failed'),
-      skippedItems: reviewedItems.filter(item => getStatus(item) === 'skipped'),
-    };
-  }, [items, reviewed]);
+  return useAppSelector(state => selectSelection(state, items));
 }

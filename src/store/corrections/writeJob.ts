@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../../domain/collections';
 import { hasRequestedLocation, type JournalEntry } from '../../domain/corrections/journal';
 import type { AssetFailure, WriteResult } from '../../services/MediaLibrary';
+import { mediaLibraryChanged } from '../events';
 import { updateRecord } from '../persistence/records';
 import type { AppThunk } from '../types';
 import { selectWriteProgress, writeEnded, writeProgressed, writeStarted } from './correctionsSlice';
@@ -23,7 +24,7 @@ import type { ItemOutcome, PageTasks, WriteJob, WriteReport, WriteTask } from '.
 export function runWriteJob(
   prepareJob: AppThunk<Promise<WriteJob>>,
 ): AppThunk<Promise<WriteReport>> {
-  return (dispatch, _getState, { services, locationWriteQueue }) =>
+  return (dispatch, getState, { services, locationWriteQueue }) =>
     locationWriteQueue(async () => {
       await dispatch(settlePendingBatches());
       const job = await dispatch(prepareJob);
@@ -42,7 +43,11 @@ export function runWriteJob(
       await dispatch(settlePendingBatches()).catch(error =>
         services.crashReporter.reportError(error),
       );
+      const hasLibraryChanged = selectWriteProgress(getState())?.hasDeferredLibraryChange;
       dispatch(writeEnded(report));
+      if (hasLibraryChanged) {
+        dispatch(mediaLibraryChanged());
+      }
       if (report.outcomes.length > 0) {
         // A skipped or failed item can also differ from what the screens show.
         dispatch(locationsChanged({ workoutId: batch.workout.id }));
