@@ -6,6 +6,7 @@ import { api } from './api';
 import { refreshEntitlement } from './billing/entitlement';
 import { loadPurchaseRecords } from './billing/launch';
 import { clockOffsetsFormat } from './clockOffsets';
+import { reportLibraryChange } from './corrections/libraryChanges';
 import { deviceStateRead, selectHealthStatus } from './deviceSlice';
 import { appForegrounded, appStarted, healthDataChanged, mediaLibraryChanged } from './events';
 import { loadRecords } from './persistence/records';
@@ -42,7 +43,7 @@ export function subscribeToDevice(): AppThunk<Unsubscribe> {
       () => appStateSubscription.remove(),
       services.billing.subscribe(() => dispatch(refreshEntitlement())),
       services.healthSource.subscribe(() => dispatch(healthDataChanged())),
-      services.mediaLibrary.subscribe(() => dispatch(mediaLibraryChanged())),
+      services.mediaLibrary.subscribe(() => dispatch(reportLibraryChange())),
       services.networkMonitor.subscribe(networkType => dispatch(deviceStateRead({ networkType }))),
     ];
     return () => {

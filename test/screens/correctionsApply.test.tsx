@@ -103,6 +103,19 @@ test('"Stop" ends a large batch after the current chunk', async () => {
   expect(await screen.findByText('15 selected')).toBeOnTheScreen();
 });
 
+test('the library is not listed again between the chunks of a batch', async () => {
+  const { services } = await renderReview({ media: buildPhotoSeries(25), platform: 'android' });
+  await applyAll();
+  await screen.findByText('25 locations updated');
+
+  const methods = services.mediaLibrary.calls.map(call => call.method);
+  const methodsWhileWriting = methods.slice(
+    methods.indexOf('writeLocation'),
+    methods.lastIndexOf('writeLocation'),
+  );
+  expect(methodsWhileWriting).not.toContain('listAssets');
+});
+
 test('a failed journal write leaves the library untouched', async () => {
   const { services } = await renderReview({ media: MEDIA });
   services.storage.failingKeyPattern = /^correctionEntries/;

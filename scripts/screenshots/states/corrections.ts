@@ -97,6 +97,7 @@ export const states: ScreenshotState[] = [
           assets.deleteAsset(assetId);
         }
       });
+      await page.getByText('No photos from this workout').waitFor();
     },
   },
   {
