@@ -1,10 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressEnabledButton } from '../exportFlows';
 import { buildWorkout } from '../fixtures';
 import { renderApp, setAppState } from '../renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('no system prompt shows before its button is pressed', async () => {
   const { services } = await renderApp({ isOnboarded: false });
@@ -15,15 +12,15 @@ test('no system prompt shows before its button is pressed', async () => {
 
 test('granting both permissions leads to the workouts', async () => {
   await renderApp({ isOnboarded: false, workouts: [buildWorkout()] });
-  await pressButton('Continue: Apple Health');
-  await pressButton('Continue: Photos');
-  await pressButton('See my workouts');
+  await pressEnabledButton('Continue: Apple Health');
+  await pressEnabledButton('Continue: Photos');
+  await pressEnabledButton('See my workouts');
   expect(await screen.findByTestId('workout-workout-a')).toBeVisible();
 });
 
 test('onboarding does not return after a restart', async () => {
   const { restartApp } = await renderApp({ isOnboarded: false });
-  await pressButton('Skip for now');
+  await pressEnabledButton('Skip for now');
   await screen.findByText('Bring in your workouts');
   await restartApp();
   expect(await screen.findByText('Bring in your workouts')).toBeVisible();
@@ -32,8 +29,8 @@ test('onboarding does not return after a restart', async () => {
 test('a denied health prompt gives a card that opens the system settings', async () => {
   const { services } = await renderApp({ isOnboarded: false, platform: 'android' });
   services.healthSource.promptAnswer = 'denied';
-  await pressButton('Continue: Health Connect');
-  await pressButton('Open Settings: Health Connect');
+  await pressEnabledButton('Continue: Health Connect');
+  await pressEnabledButton('Open Settings: Health Connect');
   expect(services.healthSource.listCalls('openSettings')).toHaveLength(1);
 });
 
@@ -48,14 +45,14 @@ test('a denied card clears after access is granted in the system settings', asyn
 test('limited photo access offers to manage the selection', async () => {
   const { services } = await renderApp({ isOnboarded: false });
   services.mediaLibrary.promptAnswer = { access: 'limited', canReadLocations: true };
-  await pressButton('Continue: Photos');
-  await pressButton('Manage: Photos');
+  await pressEnabledButton('Continue: Photos');
+  await pressEnabledButton('Manage: Photos');
   expect(services.mediaLibrary.listCalls('manageSelection')).toHaveLength(1);
 });
 
 test('a prompt that fails to open is reported', async () => {
   const { services } = await renderApp({ isOnboarded: false });
   services.healthSource.failNextCall('requestAccess');
-  await pressButton('Continue: Apple Health');
+  await pressEnabledButton('Continue: Apple Health');
   expect(await screen.findByText('Couldn’t ask for health access. Try again.')).toBeOnTheScreen();
 });

@@ -1,14 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressEnabledButton } from '../exportFlows';
 import { buildPhoto, buildRouteA, buildVideo, buildWorkout } from '../fixtures';
 import { renderApp, setAppState } from '../renderApp';
 import { buildDailyWorkouts } from '../workoutFixtures';
 
 const HIKE = { workouts: [buildWorkout()], routes: { 'workout-a': buildRouteA() } };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('rows', () => {
   test('a row has the activity, distance, date, duration, media and lock state', async () => {
@@ -50,7 +47,7 @@ describe('rows', () => {
       platform: 'android',
       workouts: buildDailyWorkouts(200),
     });
-    await screen.findAllByRole('button', { name: /8\.01 km/ });
+    await screen.findAllByLabelText(/8\.01 km/);
     const rowCount = screen.getAllByTestId(/^workout-day/).length;
     expect(rowCount).toBeLessThan(30);
     expect(services.healthSource.listCalls('getTotals').length).toBeLessThanOrEqual(rowCount);
@@ -80,7 +77,7 @@ describe('loading', () => {
     });
     await screen.findByText('Couldn’t load your workouts');
     services.healthSource.isDeviceLocked = false;
-    await pressButton('Try again');
+    await pressEnabledButton('Try again');
     expect(await screen.findByTestId('workout-workout-a')).toBeVisible();
   });
 
@@ -100,7 +97,7 @@ describe('loading', () => {
       prepare: fakes => fakes.mediaLibrary.failNextCall('listAssets'),
     });
     await screen.findByText('Couldn’t check your photos');
-    await pressButton('Try again');
+    await pressEnabledButton('Try again');
     expect(await screen.findByRole('button', { name: /^Hike.*1 photo/ })).toBeVisible();
   });
 });
@@ -112,13 +109,13 @@ describe('permissions', () => {
     services.healthSource.permission = 'denied';
     await setAppState('active');
     await screen.findByText('No workouts found in your health data.');
-    await pressButton('Open health settings');
+    await pressEnabledButton('Open health settings');
     expect(services.healthSource.listCalls('openSettings')).toHaveLength(1);
   });
 
   test('health access can be granted after skipping it', async () => {
     await renderApp({ ...HIKE, healthPermission: 'notRequested' });
-    await pressButton('Connect Apple Health');
+    await pressEnabledButton('Connect Apple Health');
     expect(await screen.findByTestId('workout-workout-a')).toBeVisible();
   });
 
@@ -150,13 +147,13 @@ describe('permissions', () => {
       mediaAccess: 'limited',
       prepare: fakes => (fakes.mediaLibrary.pickerAssetIds = ['video-1']),
     });
-    await pressButton('Manage');
+    await pressEnabledButton('Manage');
     expect(await screen.findByRole('button', { name: /^Hike.*1 video/ })).toBeVisible();
   });
 
   test('denied photo access offers the system settings', async () => {
     const { services } = await renderApp({ ...HIKE, mediaAccess: 'denied' });
-    await pressButton('Open Settings');
+    await pressEnabledButton('Open Settings');
     expect(services.mediaLibrary.listCalls('openSettings')).toHaveLength(1);
   });
 
@@ -169,7 +166,7 @@ describe('permissions', () => {
     });
     await screen.findByRole('button', { name: /^Hike.*1 photo/ });
     expect(screen.queryByText('1 photo to place')).toBeNull();
-    await pressButton('Allow');
-    await waitFor(() => expect(screen.getByText('1 photo to place')).toBeVisible());
+    await pressEnabledButton('Allow');
+    expect(await screen.findByText('1 photo to place')).toBeVisible();
   });
 });
