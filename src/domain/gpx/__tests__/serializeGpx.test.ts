@@ -72,9 +72,9 @@ test.each([180, 179.99999999, -180])('longitude %p is written as -180', lon => {
 });
 
 test('any coordinate is written as plain decimals, in range and within 1 cm', () => {
-  const anyDegrees = (limit: number) => fc.double({ min: -limit, max: limit, noNaN: true });
+  const generateDegrees = (limit: number) => fc.double({ min: -limit, max: limit, noNaN: true });
   fc.assert(
-    fc.property(anyDegrees(90), anyDegrees(180), (lat, lon) => {
+    fc.property(generateDegrees(90), generateDegrees(180), (lat, lon) => {
       fc.pre(isValidCoordinate(lat, lon));
       const gpx = serializePoints([buildRoutePoint({ lat, lon })]);
       const [, gpxLat, gpxLon] = gpx.match(/lat="(-?\d+\.\d+)" lon="(-?\d+\.\d+)"/)!.map(Number);
