@@ -19,8 +19,19 @@ export function useResource<Value extends {}>(
 ): ResourceState<Value> {
   const revision = useSyncExternalStore(cache.subscribe, cache.getRevision);
   const [result, setResult] = useState<ResourceState<Value> & { key: string; revision: number }>();
+  const isUpToDate = result?.key === key && result.revision === revision;
+  const hasUpToDateValue = isUpToDate && result.value !== undefined;
+
+  // Stored while rendering: from the effect, it would render the caller's children a second time.
+  const cachedValue = hasUpToDateValue ? undefined : cache.getCached(key);
+  if (cachedValue !== undefined) {
+    setResult({ value: cachedValue, key, revision });
+  }
 
   useEffect(() => {
+    if (hasUpToDateValue) {
+      return;
+    }
     const controller = new AbortController();
     const storeResult = (state: ResourceState<Value>): void => {
       if (!controller.signal.aborted) {
@@ -33,9 +44,8 @@ export function useResource<Value extends {}>(
       error => storeResult({ errorCode: getErrorCode(error) }),
     );
     return () => controller.abort();
-  }, [cache, key, priority, revision]);
+  }, [cache, key, priority, revision, hasUpToDateValue]);
 
-  const isCurrent =
-    result?.key === key && (result.value !== undefined || result.revision === revision);
-  return isCurrent ? result : { value: cache.getCached(key) };
+  const isUsable = isUpToDate || (result?.key === key && result.value !== undefined);
+  return isUsable ? result : { value: cachedValue };
 }
