@@ -1,3 +1,4 @@
+import { convertPointsToSamples } from '../src/domain/route/samples';
 import type { HeartRateSample, RoutePoint, Workout, WorkoutTotals } from '../src/domain/types';
 import type {
   HealthAccess,
@@ -161,7 +162,10 @@ export class FakeHealthSource extends FakeService<HealthSource> implements Healt
       return { status: 'none' };
     }
     return hasConsent
-      ? { status: 'available', points: readSamples(this.routes, workoutId) }
+      ? {
+          status: 'available',
+          samples: convertPointsToSamples(readSamples(this.routes, workoutId)),
+        }
       : { status: 'consentRequired' };
   }
 

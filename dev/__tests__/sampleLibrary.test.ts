@@ -1,6 +1,7 @@
 import { computeDistanceM } from '../../src/domain/geo';
 import { projectToWorld } from '../../src/domain/mercator';
-import { buildRouteTrack } from '../../src/domain/route/track';
+import { interpolatePosition } from '../../src/domain/route/position';
+import { buildTrackFromSamples } from '../../src/domain/route/track';
 import { createFakeServices } from '../createFakeServices';
 import { getTerrainHeight, WATER_LEVEL } from '../map/terrain';
 import { getCoursePosition } from '../sample/courseProfile';
@@ -12,13 +13,13 @@ const ALL_TIME = { start: '2000-01-01T00:00:00Z', end: '2100-01-01T00:00:00Z' };
 const library = createSampleLibrary();
 const { healthSource, mediaLibrary } = createFakeServices(library);
 
-async function readPoints(workoutId, source = healthSource) {
-  return (await source.getRoute(workoutId)).points;
+async function readTrack(workoutId, source = healthSource) {
+  return buildTrackFromSamples((await source.getRoute(workoutId)).samples);
 }
 
 test('each route is as long as its workout says', async () => {
   for (const workout of library.workouts.filter(({ hasRoute }) => hasRoute)) {
-    const track = buildRouteTrack(await readPoints(workout.id));
+    const track = await readTrack(workout.id);
     expect(track.totalDistanceM / workout.distanceM).toBeCloseTo(1, 1);
   }
 });
@@ -41,13 +42,10 @@ test.each(Object.entries(COURSES))('course %s stays out of the lakes', (_name, c
 });
 
 test('a correct location is within 50 m of the route and a wrong one is not', async () => {
-  const points = await readPoints('showcase-hike');
+  const track = await readTrack('showcase-hike');
   const items = await mediaLibrary.getAssets(['showcase-hike/correct', 'showcase-hike/wrong']);
   const [correctM, wrongM] = items.map(item =>
-    computeDistanceM(
-      item,
-      points.find(point => point.t >= item.captureTime),
-    ),
+    computeDistanceM(item, interpolatePosition(track, Date.parse(item.captureTime))),
   );
   expect(correctM).toBeLessThan(50);
   expect(wrongM).toBeGreaterThan(300);
@@ -55,8 +53,8 @@ test('a correct location is within 50 m of the route and a wrong one is not', as
 
 test('pointCount sets the size of the showcase route', async () => {
   const services = createFakeServices(createSampleLibrary({ pointCount: 20_000 }));
-  const points = await readPoints('showcase-hike', services.healthSource);
-  expect(Math.abs(points.length - 20_000)).toBeLessThan(10);
+  const track = await readTrack('showcase-hike', services.healthSource);
+  expect(Math.abs(track.pointCount - 20_000)).toBeLessThan(10);
 });
 
 test('a dense library of 5,000 workouts has about 100,000 distinct items', async () => {

@@ -1,4 +1,5 @@
-import type { HeartRateSample, RoutePoint, Workout, WorkoutTotals } from '../domain/types';
+import type { RouteSamples } from '../domain/route/samples';
+import type { HeartRateSample, Workout, WorkoutTotals } from '../domain/types';
 import type { Unsubscribe } from './types';
 
 export type HealthProvider = 'appleHealth' | 'healthConnect';
@@ -29,7 +30,7 @@ export interface WorkoutPage {
 }
 
 export type RouteResult =
-  | { status: 'available'; points: RoutePoint[] }
+  | { status: 'available'; samples: RouteSamples }
   | { status: 'none' }
   | { status: 'consentRequired' };
 

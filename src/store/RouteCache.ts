@@ -1,5 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { MAX_ROUTE_POINT_COUNT, buildRouteTrack, type RouteTrack } from '../domain/route/track';
+import {
+  MAX_ROUTE_POINT_COUNT,
+  buildTrackFromSamples,
+  type RouteTrack,
+} from '../domain/route/track';
 import type { HealthSource, RouteResult } from '../services/HealthSource';
 import { ServiceError } from '../services/ServiceError';
 import { ResourceCache } from './ResourceCache';
@@ -62,10 +66,10 @@ function toLoadedRoute(result: RouteResult): LoadedRoute {
   if (result.status !== 'available') {
     return result;
   }
-  const pointCount = result.points.length;
+  const pointCount = result.samples.timesMs.length;
   if (pointCount > MAX_ROUTE_POINT_COUNT) {
     throw new ServiceError('limitExceeded', `pointCount ${pointCount} > ${MAX_ROUTE_POINT_COUNT}`);
   }
-  const track = buildRouteTrack(result.points);
+  const track = buildTrackFromSamples(result.samples);
   return track ? { status: 'available', track } : { status: 'none' };
 }

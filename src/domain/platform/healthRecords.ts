@@ -5,7 +5,8 @@ import type {
   WorkoutPayload,
 } from '../../native/specs/NativeHealthSource';
 import type { HealthProvider } from '../../services/HealthSource';
-import type { HeartRateSample, RoutePoint, TimeRange, Workout, WorkoutTotals } from '../types';
+import { allocateSamples, type RouteSamples } from '../route/samples';
+import type { HeartRateSample, TimeRange, Workout, WorkoutTotals } from '../types';
 import { getActivityType } from './activityCodes';
 import { buildPauseIntervals, type Interval } from './pauseIntervals';
 
@@ -48,23 +49,23 @@ export function convertWorkout(payload: WorkoutPayload, provider: HealthProvider
  * Core Location marks an invalid altitude with a vertical accuracy of 0 or less. Health Connect
  * omits the altitude instead, and some of its sources write 0 for an unknown accuracy.
  */
-function getAltitudeM(
-  payload: RoutePayload,
-  index: number,
-  provider: HealthProvider,
-): number | null {
+function getAltitudeM(payload: RoutePayload, index: number, provider: HealthProvider): number {
   const isInvalid = provider === 'appleHealth' && (payload.verticalAccuraciesM[index] ?? 0) <= 0;
-  return isInvalid ? null : payload.altitudesM[index] ?? null;
+  const altM = payload.altitudesM[index];
+  return !isInvalid && Number.isFinite(altM) ? (altM as number) : NaN;
 }
 
-export function convertRoutePoints(payload: RoutePayload, provider: HealthProvider): RoutePoint[] {
-  return payload.timesMs.map((timeMs, index) => ({
-    t: new Date(timeMs).toISOString(),
-    lat: payload.latitudes[index],
-    lon: payload.longitudes[index],
-    altM: getAltitudeM(payload, index, provider),
-    hAccM: payload.horizontalAccuraciesM[index] ?? null,
-  }));
+export function convertRouteSamples(payload: RoutePayload, provider: HealthProvider): RouteSamples {
+  const pointCount = payload.timesMs.length;
+  const samples = allocateSamples(pointCount);
+  for (let index = 0; index < pointCount; index++) {
+    samples.timesMs[index] = Math.trunc(payload.timesMs[index]);
+    samples.lats[index] = payload.latitudes[index];
+    samples.lons[index] = payload.longitudes[index];
+    samples.altitudesM[index] = getAltitudeM(payload, index, provider);
+    samples.accuraciesM[index] = payload.horizontalAccuraciesM[index] ?? NaN;
+  }
+  return samples;
 }
 
 export function convertHeartRate({ timesMs, bpms }: HeartRatePayload): HeartRateSample[] {

@@ -1,50 +1,49 @@
 import { computeHaversineM, isValidCoordinate } from '../geo';
-import type { RoutePoint } from '../types';
+import { selectSamples, type RouteSamples } from './samples';
 import type { RouteTrack } from './track';
 
 const OUTLIER_MIN_DISTANCE_M = 200;
 const MAX_PLAUSIBLE_SPEED_MPS = 60;
 
-/** `timesMs[i]` is the parsed time of `points[i]`. */
-export interface TimedPoints {
-  points: RoutePoint[];
-  timesMs: number[];
-}
-
 /** Drops invalid points, sorts by time and keeps one point per timestamp. */
-export function sortUsablePoints(rawPoints: RoutePoint[]): TimedPoints {
-  const points: RoutePoint[] = [];
-  const timesMs: number[] = [];
+export function sortUsableSamples(samples: RouteSamples): RouteSamples {
+  const { timesMs, lats, lons, accuraciesM } = samples;
+  const pointCount = timesMs.length;
+  const indexes: number[] = [];
   let previousTimeMs = -Infinity;
   let isIncreasing = true;
-  for (let index = 0; index < rawPoints.length; index++) {
-    const point = rawPoints[index];
-    const timeMs = Date.parse(point.t);
-    const isAccuracyNegative = (point.hAccM ?? 0) < 0;
-    if (!Number.isNaN(timeMs) && !isAccuracyNegative && isValidCoordinate(point.lat, point.lon)) {
-      points.push(point);
-      timesMs.push(timeMs);
+  for (let index = 0; index < pointCount; index++) {
+    const timeMs = timesMs[index];
+    const isAccuracyNegative = accuraciesM[index] < 0;
+    if (
+      Number.isFinite(timeMs) &&
+      !isAccuracyNegative &&
+      isValidCoordinate(lats[index], lons[index])
+    ) {
+      indexes.push(index);
       isIncreasing = isIncreasing && timeMs > previousTimeMs;
       previousTimeMs = timeMs;
     }
   }
-  return isIncreasing ? { points, timesMs } : sortAndDedupe({ points, timesMs });
+  if (isIncreasing && indexes.length === pointCount) {
+    return samples;
+  }
+  return selectSamples(samples, isIncreasing ? indexes : sortAndDedupe(samples, indexes));
 }
 
 /** Of points with one timestamp, keeps the most accurate, else the last. */
-function sortAndDedupe({ points, timesMs }: TimedPoints): TimedPoints {
-  const pointByTime = new Map<number, RoutePoint>();
-  points.forEach((point, index) => {
-    const keptPoint = pointByTime.get(timesMs[index]);
-    if (!keptPoint || (point.hAccM ?? Infinity) <= (keptPoint.hAccM ?? Infinity)) {
-      pointByTime.set(timesMs[index], point);
+function sortAndDedupe({ timesMs, accuraciesM }: RouteSamples, indexes: number[]): number[] {
+  const getErrorM = (index: number): number =>
+    Number.isNaN(accuraciesM[index]) ? Infinity : accuraciesM[index];
+  const indexByTime = new Map<number, number>();
+  for (const index of indexes) {
+    const keptIndex = indexByTime.get(timesMs[index]);
+    if (keptIndex === undefined || getErrorM(index) <= getErrorM(keptIndex)) {
+      indexByTime.set(timesMs[index], index);
     }
-  });
-  const sortedTimesMs = Array.from(Float64Array.from(pointByTime.keys()).sort());
-  return {
-    points: sortedTimesMs.map(timeMs => pointByTime.get(timeMs) as RoutePoint),
-    timesMs: sortedTimesMs,
-  };
+  }
+  const sortedTimesMs = Float64Array.from(indexByTime.keys()).sort();
+  return Array.from(sortedTimesMs, timeMs => indexByTime.get(timeMs) as number);
 }
 
 /** Finds single points that lie far from a route whose surrounding points agree. */

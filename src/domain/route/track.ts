@@ -1,20 +1,14 @@
 import { computeHaversineM } from '../geo';
 import type { Coordinate, RoutePoint } from '../types';
-import { findOutlierIndexes, sortUsablePoints, type TimedPoints } from './cleaning';
+import { findOutlierIndexes, sortUsableSamples } from './cleaning';
+import { convertPointsToSamples, selectSamples, type RouteSamples } from './samples';
 
 /** Almost six days at one point per second. */
 export const MAX_ROUTE_POINT_COUNT = 500_000;
 
-/** A cleaned route as parallel arrays, with at least one point and strictly increasing times. */
-export interface RouteTrack {
+/** A cleaned route, with at least one point and strictly increasing times. */
+export interface RouteTrack extends RouteSamples {
   pointCount: number;
-  timesMs: Float64Array;
-  lats: Float64Array;
-  lons: Float64Array;
-  /** NaN where the point has no altitude. */
-  altitudesM: Float64Array;
-  /** NaN where the point has no horizontal accuracy. */
-  accuraciesM: Float32Array;
   /** Cumulative, from 0 at the first point. */
   distancesM: Float64Array;
   totalDistanceM: number;
@@ -22,50 +16,34 @@ export interface RouteTrack {
 
 /** Returns null when no point is usable. */
 export function buildRouteTrack(points: RoutePoint[]): RouteTrack | null {
-  const usable = sortUsablePoints(points);
-  if (usable.points.length === 0) {
+  return buildTrackFromSamples(convertPointsToSamples(points));
+}
+
+/** Returns null when no point is usable. The track can share its arrays with `samples`. */
+export function buildTrackFromSamples(samples: RouteSamples): RouteTrack | null {
+  const usableSamples = sortUsableSamples(samples);
+  if (usableSamples.timesMs.length === 0) {
     return null;
   }
-  const track = createTrack(usable);
+  const track = createTrack(usableSamples);
   const outlierIndexes = findOutlierIndexes(track);
   if (outlierIndexes.size === 0) {
     return track;
   }
-  return createTrack({
-    points: usable.points.filter((_, index) => !outlierIndexes.has(index)),
-    timesMs: usable.timesMs.filter((_, index) => !outlierIndexes.has(index)),
-  });
+  const keptIndexes = Array.from(track.timesMs.keys()).filter(index => !outlierIndexes.has(index));
+  return createTrack(selectSamples(track, keptIndexes));
 }
 
-function createTrack({ points, timesMs }: TimedPoints): RouteTrack {
-  const pointCount = points.length;
-  const lats = new Float64Array(pointCount);
-  const lons = new Float64Array(pointCount);
-  const altitudesM = new Float64Array(pointCount);
-  const accuraciesM = new Float32Array(pointCount);
+function createTrack(samples: RouteSamples): RouteTrack {
+  const { lats, lons } = samples;
+  const pointCount = lats.length;
   const distancesM = new Float64Array(pointCount);
   let totalDistanceM = 0;
-  let previous = points[0];
-  for (let index = 0; index < pointCount; index++) {
-    const point = points[index];
-    totalDistanceM += computeHaversineM(previous.lat, previous.lon, point.lat, point.lon);
-    lats[index] = point.lat;
-    lons[index] = point.lon;
-    altitudesM[index] = Number.isFinite(point.altM) ? (point.altM as number) : NaN;
-    accuraciesM[index] = point.hAccM ?? NaN;
+  for (let index = 1; index < pointCount; index++) {
+    totalDistanceM += computeHaversineM(lats[index - 1], lons[index - 1], lats[index], lons[index]);
     distancesM[index] = totalDistanceM;
-    previous = point;
   }
-  return {
-    pointCount,
-    timesMs: new Float64Array(timesMs),
-    lats,
-    lons,
-    altitudesM,
-    accuraciesM,
-    distancesM,
-    totalDistanceM,
-  };
+  return { ...samples, pointCount, distancesM, totalDistanceM };
 }
 
 export function getTrackCoordinate(track: RouteTrack, index: number): Coordinate {

@@ -1,7 +1,7 @@
 import { deduplicatePage } from '../../domain/platform/duplicateWorkouts';
 import {
   convertHeartRate,
-  convertRoutePoints,
+  convertRouteSamples,
   convertTotals,
   convertWorkout,
 } from '../../domain/platform/healthRecords';
@@ -62,7 +62,7 @@ function convertRoute(payload: RoutePayload, provider: HealthProvider): RouteRes
   }
   return payload.timesMs.length === 0
     ? { status: 'none' }
-    : { status: 'available', points: convertRoutePoints(payload, provider) };
+    : { status: 'available', samples: convertRouteSamples(payload, provider) };
 }
 
 export function createHealthSource(module: Spec, platform: PlatformName): HealthSource {

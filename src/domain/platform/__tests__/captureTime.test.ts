@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { interpolatePosition } from '../../route/position';
-import { buildRouteTrack } from '../../route/track';
+import { buildTrackFromSamples } from '../../route/track';
 import { getCaptureTimeMs } from '../../time';
-import { convertRoutePoints, convertWorkout } from '../healthRecords';
+import { convertRouteSamples, convertWorkout } from '../healthRecords';
 import { convertAssetSummary } from '../mediaRecords';
 import {
   createRoutePayload,
@@ -12,7 +12,7 @@ import {
 } from './payloads';
 
 const workout = convertWorkout(createWorkoutPayload({ utcOffsetMinutes: 120 }), 'healthConnect');
-const track = buildRouteTrack(convertRoutePoints(createRoutePayload(), 'healthConnect'));
+const track = buildTrackFromSamples(convertRouteSamples(createRoutePayload(), 'healthConnect'));
 
 const convertOnAndroid = overrides =>
   convertAssetSummary(createSummaryPayload(overrides), 'android');
