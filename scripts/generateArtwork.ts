@@ -12,6 +12,8 @@ const CELL_SIZE = 5;
 const CELL_COUNT = TERRAIN_SIZE / CELL_SIZE;
 const CONTOUR_HEIGHTS = Array.from({ length: 17 }, (_, index) => -0.9 + index * 0.125);
 const WATER_HEIGHT = -0.98;
+/** Each contour adds a thin layer of it, so higher ground is lighter. */
+const TERRAIN_FILL = '#2F4740';
 const SEED = 11;
 
 const LAKES = [
@@ -102,6 +104,7 @@ const depths = heights.map(height => -height);
 
 const artwork = {
   terrainSize: TERRAIN_SIZE,
+  terrainFill: TERRAIN_FILL,
   contourPaths: CONTOUR_HEIGHTS.map(height => buildContourPath(heights, height)).filter(Boolean),
   lakePath: buildContourPath(depths, -WATER_HEIGHT),
   routePath: buildSmoothPath(buildRoutePoints()),

@@ -23,10 +23,10 @@ export function SettingsScreen(): ReactElement {
             <ProSection />
             <UnitsSection />
             <DownloadsSection />
+            <PermissionsSection />
           </View>
           <View style={columnStyle}>
             <EditsSection />
-            <PermissionsSection />
             <AboutSection />
           </View>
         </View>

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import type { ScenarioParams } from '../../../dev/preview/scenario';
 import type { ScreenshotState } from '../ScreenshotState';
 
-function waitForText(name: string, params: ScenarioParams, text: string): ScreenshotState {
+function createTextState(name: string, params: ScenarioParams, text: string): ScreenshotState {
   return { name, params, prepare: page => page.getByText(text).first().waitFor() };
 }
 
@@ -13,21 +13,28 @@ async function openFilterSheet(page: Page, activity: string): Promise<void> {
 }
 
 async function openMissingLocations(page: Page): Promise<void> {
-  await page.getByText('Your routes know where you were.').waitFor();
   await page.getByRole('button', { name: 'Review missing locations' }).click();
 }
 
 export const states: ScreenshotState[] = [
-  waitForText('workouts', {}, 'Your routes know where you were.'),
-  waitForText('workouts-empty', { library: 'empty' }, 'No workouts found'),
-  waitForText('workouts-denied', { platform: 'android', health: 'denied' }, 'No workouts found'),
-  waitForText('workouts-unavailable', { health: 'unavailable' }, 'isn’t available here'),
-  waitForText('workouts-update', { platform: 'android', health: 'updateRequired' }, 'an update'),
-  waitForText('workouts-locked', { health: 'locked' }, 'Couldn’t load your workouts'),
-  waitForText('workouts-photos-limited', { photos: 'limited' }, 'Only the photos you selected'),
-  waitForText('workouts-photos-denied', { photos: 'denied' }, 'Photo access is off'),
-  waitForText('workouts-photos-failing', { photos: 'failing' }, 'Couldn’t check your photos'),
-  waitForText('workouts-consent', { platform: 'android', routes: 'needConsent' }, 'to place'),
+  createTextState('workouts', {}, 'to place'),
+  createTextState('workouts-empty', { library: 'empty' }, 'No workouts found'),
+  createTextState(
+    'workouts-denied',
+    { platform: 'android', health: 'denied' },
+    'No workouts found',
+  ),
+  createTextState('workouts-unavailable', { health: 'unavailable' }, 'isn’t available here'),
+  createTextState(
+    'workouts-update',
+    { platform: 'android', health: 'updateRequired' },
+    'an update',
+  ),
+  createTextState('workouts-locked', { health: 'locked' }, 'Couldn’t load your workouts'),
+  createTextState('workouts-photos-limited', { photos: 'limited' }, 'Only the photos you selected'),
+  createTextState('workouts-photos-denied', { photos: 'denied' }, 'Photo access is off'),
+  createTextState('workouts-photos-failing', { photos: 'failing' }, 'Couldn’t check your photos'),
+  createTextState('workouts-consent', { platform: 'android', routes: 'needConsent' }, 'to place'),
   {
     name: 'workouts-loading',
     params: { latency: 'slow' },
@@ -40,7 +47,7 @@ export const states: ScreenshotState[] = [
   },
   {
     name: 'workouts-history-limited',
-    params: { platform: 'android', health: 'historyLimited', workouts: '3' },
+    params: { platform: 'android', health: 'historyLimited', workouts: 3 },
     prepare: page => page.getByText('Only recent workouts').scrollIntoViewIfNeeded(),
   },
   { name: 'workouts-filter', prepare: page => openFilterSheet(page, 'Hike') },

@@ -9,8 +9,6 @@ import { spacing } from '../../theme/layout';
 import { useLayoutSize } from './useLayoutSize';
 import { useSvgId } from './useSvgId';
 
-/** Each contour adds a thin layer of it, so higher ground is lighter. */
-const TERRAIN_FILL = '#2F4740';
 const FADE_LENGTH = 90;
 const MIN_ROUTE_SCALE = 0.3;
 const MAX_ROUTE_SCALE = 1.7;
@@ -101,7 +99,7 @@ const Terrain = memo(function TerrainGroup(): ReactElement {
         <Path
           key={index}
           d={path}
-          fill={TERRAIN_FILL}
+          fill={artwork.terrainFill}
           fillOpacity={0.07}
           fillRule="evenodd"
           stroke={colors.action}

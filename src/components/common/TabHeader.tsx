@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AppText } from './AppText';
+
+/** A shorter window, such as a phone in landscape, gets a one-line header. */
+const MIN_FULL_WINDOW_HEIGHT = 500;
 
 export interface TabHeaderProps {
   title: string;
@@ -11,13 +14,16 @@ export interface TabHeaderProps {
 
 /** The large title above a tab's scrolling content. */
 export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compact]}>
       <View style={styles.titles}>
-        <AppText variant="eyebrow" color={colors.action}>
-          Pacepin
-        </AppText>
-        <AppText role="heading" variant="display">
+        {!isCompact && (
+          <AppText variant="eyebrow" color={colors.action}>
+            Pacepin
+          </AppText>
+        )}
+        <AppText role="heading" variant={isCompact ? 'headline' : 'display'}>
           {title}
         </AppText>
       </View>
@@ -34,5 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { alignItems: 'center', paddingVertical: spacing.sm },
   titles: { flex: 1, gap: spacing.xxs },
 });

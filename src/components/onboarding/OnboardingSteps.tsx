@@ -11,17 +11,9 @@ import { useFailureToast } from '../common/ToastProvider';
 import { usePermissionSummaries } from '../common/usePermissionSummaries';
 import { PermissionCard } from './PermissionCard';
 
-/** The introduction, one card for each permission, and the way into the app. */
+/** The introduction and one card for each permission. */
 export function OnboardingSteps(): ReactElement {
-  const dispatch = useAppDispatch();
-  const reportFailure = useFailureToast();
   const permissions = usePermissionSummaries();
-  const isEveryPromptAnswered = permissions.every(({ level }) => level !== 'notRequested');
-  const finishOnboarding = (): void =>
-    reportFailure(
-      dispatch(updateSettings({ hasCompletedOnboarding: true })),
-      'Couldn’t save your setup. Free up some storage and try again.',
-    );
   return (
     <View style={styles.column}>
       <View style={styles.introduction}>
@@ -41,6 +33,24 @@ export function OnboardingSteps(): ReactElement {
           No account. Your photos are never uploaded to us.
         </AppText>
       </View>
+    </View>
+  );
+}
+
+/** The way into the app, with or without the permissions. */
+export function OnboardingFooter(): ReactElement {
+  const dispatch = useAppDispatch();
+  const reportFailure = useFailureToast();
+  const isEveryPromptAnswered = usePermissionSummaries().every(
+    ({ level }) => level !== 'notRequested',
+  );
+  const finishOnboarding = (): void =>
+    reportFailure(
+      dispatch(updateSettings({ hasCompletedOnboarding: true })),
+      'Couldn’t save your setup. Free up some storage and try again.',
+    );
+  return (
+    <View style={[styles.column, styles.footer]}>
       <Button
         label={isEveryPromptAnswered ? 'See my workouts' : 'Skip for now'}
         variant={isEveryPromptAnswered ? 'primary' : 'quiet'}
@@ -66,5 +76,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs + spacing.xxs,
     paddingTop: spacing.lg,
   },
+  footer: { paddingTop: spacing.sm },
   promiseText: { flexShrink: 1 },
 });

@@ -67,5 +67,5 @@ export function LicenseRow({ item, onExpand }: LicenseRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { marginBottom: spacing.sm },
-  paragraph: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  paragraph: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -7,6 +7,9 @@ import { AppText } from '../common/AppText';
 import { useLayoutSize } from '../common/useLayoutSize';
 import { useSvgId } from '../common/useSvgId';
 
+/** In a narrower card, an action leaves no room for the message. */
+const MIN_FULL_WIDTH = 320;
+
 export interface HeroCardProps {
   eyebrow: string;
   title: string;
@@ -18,8 +21,9 @@ export interface HeroCardProps {
 export function HeroCard({ eyebrow, title, message, action }: HeroCardProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const gradientId = useSvgId();
+  const isCompact = action !== undefined && size !== null && size.width < MIN_FULL_WIDTH;
   return (
-    <View onLayout={handleLayout} style={styles.card}>
+    <View onLayout={handleLayout} style={[styles.card, isCompact && styles.compact]}>
       {size && (
         <View style={StyleSheet.absoluteFill}>
           <Svg {...size}>
@@ -37,12 +41,14 @@ export function HeroCard({ eyebrow, title, message, action }: HeroCardProps): Re
         <AppText variant="eyebrow" color={colors.action}>
           {eyebrow}
         </AppText>
-        <AppText variant="title" style={styles.title}>
+        <AppText variant={isCompact ? 'heading' : 'title'} style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color={colors.body}>
-          {message}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="caption" color={colors.body}>
+            {message}
+          </AppText>
+        )}
       </View>
       {action}
     </View>
@@ -62,6 +68,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  compact: { padding: spacing.md },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   title: { marginTop: spacing.xs, fontVariant: ['tabular-nums'] },
 });

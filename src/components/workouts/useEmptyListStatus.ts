@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Route from 'lucide-react-native/icons/route';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { NO_FILTER } from '../../domain/workouts/filter';
 import type { HealthProvider } from '../../services/HealthSource';
@@ -104,7 +103,7 @@ export function useEmptyListStatus(): StatusViewProps | null {
     };
   }
   return {
-    icon: Route,
+    icon: HeartPulse,
     title: EMPTY_TITLE,
     message: EMPTY_HINTS[provider],
     action: settingsAction,

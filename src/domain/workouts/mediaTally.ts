@@ -13,7 +13,7 @@ export interface MediaTally {
   coverAssetId: string | null;
 }
 
-export function tallyMedia(workout: Workout, items: MediaSummary[]): MediaTally {
+export function buildMediaTally(workout: Workout, items: MediaSummary[]): MediaTally {
   const middleMs = (Date.parse(workout.start) + Date.parse(workout.end)) / 2;
   const sortedItems = [...items].sort((a, b) => (a.assetId < b.assetId ? -1 : 1));
   let coverAssetId: string | null = null;

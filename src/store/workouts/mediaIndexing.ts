@@ -2,7 +2,11 @@ import { splitIntoChunks } from '../../domain/collections';
 import { isMissingLocation } from '../../domain/corrections/proposals';
 import { applyClockOffsets, matchMediaWithOffsets } from '../../domain/matching';
 import type { MediaItem, Workout } from '../../domain/types';
-import { areTalliesEqual, getBatchQueryRange, tallyMedia } from '../../domain/workouts/mediaTally';
+import {
+  areTalliesEqual,
+  getBatchQueryRange,
+  buildMediaTally,
+} from '../../domain/workouts/mediaTally';
 import type { AppThunk } from '../types';
 import {
   selectMatches,
@@ -77,7 +81,7 @@ export function buildMissingEntry(
   const missingItems = workout.hasRoute
     ? items.filter(item => isMissingLocation(item, workout))
     : [];
-  return { match, tally: tallyMedia(workout, missingItems), locationRevision };
+  return { match, tally: buildMediaTally(workout, missingItems), locationRevision };
 }
 
 function matchWorkouts(workouts: Workout[]): AppThunk {
@@ -89,7 +93,7 @@ function matchWorkouts(workouts: Workout[]): AppThunk {
     const itemsById = matchMediaWithOffsets(workouts, summaries, offsetsById);
     const entries = workouts.map((workout): MatchEntry => {
       const previousTally = matches[workout.id]?.tally;
-      const tally = tallyMedia(workout, itemsById.get(workout.id) ?? []);
+      const tally = buildMediaTally(workout, itemsById.get(workout.id) ?? []);
       return {
         workout,
         offsets: offsetsById[workout.id],

@@ -3,7 +3,7 @@ import {
   areTalliesEqual,
   listDistinctItems,
   formatPlaceableCount,
-  tallyMedia,
+  buildMediaTally,
 } from '../mediaTally';
 
 const workout = buildWorkout();
@@ -12,25 +12,28 @@ const middle = buildPhoto({ assetId: 'middle', captureTime: toIsoTime('09:10:00'
 const video = buildVideo({ assetId: 'video', captureTime: toIsoTime('09:50:00') });
 
 test('the cover is the item nearest to the middle of the workout', () => {
-  expect(tallyMedia(workout, [early, middle, video]).coverAssetId).toBe('middle');
+  expect(buildMediaTally(workout, [early, middle, video]).coverAssetId).toBe('middle');
 });
 
 test('the order of the library’s results does not change the tally', () => {
-  expect(tallyMedia(workout, [video, early, middle])).toEqual(
-    tallyMedia(workout, [early, middle, video]),
+  expect(buildMediaTally(workout, [video, early, middle])).toEqual(
+    buildMediaTally(workout, [early, middle, video]),
   );
 });
 
 test('tallies of the same size differ when an item was replaced', () => {
   const isEqual = areTalliesEqual(
-    tallyMedia(workout, [early, middle]),
-    tallyMedia(workout, [middle, video]),
+    buildMediaTally(workout, [early, middle]),
+    buildMediaTally(workout, [middle, video]),
   );
   expect(isEqual).toBe(false);
 });
 
 test('an item that two workouts share counts once', () => {
-  const tallies = [tallyMedia(workout, [early, video]), tallyMedia(workout, [middle, video])];
+  const tallies = [
+    buildMediaTally(workout, [early, video]),
+    buildMediaTally(workout, [middle, video]),
+  ];
   expect(listDistinctItems(tallies).map(item => item.assetId)).toEqual([
     'early',
     'video',
