@@ -3,7 +3,9 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Workout } from '../../domain/types';
+import { useDependencies } from '../../store/hooks';
 import { useWorkoutRoute } from '../../store/useWorkoutRoute';
+import { useIsRowSettled } from '../../store/workouts/useIsRowSettled';
 import { activityColors, colors, withOpacity } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { RouteOutline } from '../map/RouteOutline';
@@ -20,12 +22,27 @@ export function WorkoutBadge({ workout }: WorkoutBadgeProps): ReactElement {
   const color = activityColors[workout.activityType];
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: withOpacity(color, 0.1) }]}>
-      {workout.hasRoute ? <LoadedOutline workoutId={workout.id} color={color} /> : <NoRouteIcon />}
+      {workout.hasRoute ? <RouteShape workoutId={workout.id} color={color} /> : <NoRouteIcon />}
     </View>
   );
 }
 
-function LoadedOutline({ workoutId, color }: { workoutId: string; color: string }): ReactElement {
+interface RouteShapeProps {
+  workoutId: string;
+  color: string;
+}
+
+function RouteShape(props: RouteShapeProps): ReactElement {
+  const isCached = useDependencies().routeCache.getCached(props.workoutId) !== undefined;
+  const isSettled = useIsRowSettled(props.workoutId, !isCached);
+  return isCached || isSettled ? (
+    <LoadedOutline {...props} />
+  ) : (
+    <Route size={ICON_SIZE} color={props.color} />
+  );
+}
+
+function LoadedOutline({ workoutId, color }: RouteShapeProps): ReactElement {
   const route = useWorkoutRoute(workoutId, 'idle');
   if (route.status === 'available') {
     return <RouteOutline track={route.track} size={BADGE_SIZE} color={color} />;
