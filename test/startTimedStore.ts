@@ -1,7 +1,7 @@
 import type { FakeServiceOptions } from '../dev/createFakeServices';
-import { subscribeToDevice } from '../src/store/lifecycle';
+import { createDependencies, createStore } from '../src/store/createStore';
+import { startApp, subscribeToDevice } from '../src/store/lifecycle';
 import { createTestServices, type TestServices } from './createTestServices';
-import { startTestStore } from './startTestStore';
 
 /** For tests with fake timers: a store that receives device events and has finished launching. */
 export async function startTimedStore(
@@ -10,8 +10,9 @@ export async function startTimedStore(
 ) {
   const services = createTestServices(options);
   prepare?.(services);
-  const store = await startTestStore(services);
+  const store = createStore(createDependencies(services));
   store.dispatch(subscribeToDevice());
+  await store.dispatch(startApp());
   await advanceTime();
   return { store, ...services };
 }
