@@ -93,7 +93,7 @@ export const states: ScreenshotState[] = [
       await page.evaluate(() => {
         const { assets } = window.fakes.mediaLibrary;
         const threeDaysAgoMs = Date.now() - 3 * 86_400_000;
-        for (const { assetId } of assets.listVisibleAssets(threeDaysAgoMs, Date.now())) {
+        for (const { assetId } of assets.listVisibleSummaries(threeDaysAgoMs, Date.now())) {
           assets.deleteAsset(assetId);
         }
       });
