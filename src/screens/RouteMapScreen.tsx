@@ -7,7 +7,7 @@ import { RoutedWorkoutLoader, type RoutedWorkout } from '../components/common/Wo
 import { TimelineMap } from '../components/detail/TimelineMap';
 import { TimelineSection } from '../components/detail/TimelineSection';
 import { useEntryLabels } from '../components/detail/useEntryLabels';
-import { useTimelineSelection } from '../components/detail/useTimelineSelection';
+import { getEntries } from '../components/detail/useTimelineSelection';
 import { PHOTO_PIN_SIZE } from '../components/map/PhotoPin';
 import type { ScreenPropsOf } from '../navigation/types';
 import { useTimeline } from '../store/mediaQueries';
@@ -25,13 +25,12 @@ function FullScreenMap({ workout, track }: RoutedWorkout): ReactElement {
   const navigation = useNavigation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const timeline = useTimeline(workout);
-  const selection = useTimelineSelection(timeline);
   const timelineProps = {
-    selection,
+    timeline,
     labels: useEntryLabels(workout, track),
     onOpenViewer: () => navigation.navigate('MediaViewer', { workoutId: workout.id }),
   };
-  const hasEntries = selection.entries.length > 0;
+  const hasEntries = getEntries(timeline).length > 0;
   const attributionInsets = { top, right, left, bottom: hasEntries ? 0 : bottom };
   const padding = {
     top: top + PHOTO_PIN_SIZE.height + spacing.sm,
@@ -59,7 +58,7 @@ function FullScreenMap({ workout, track }: RoutedWorkout): ReactElement {
       </View>
       {hasEntries && (
         <View style={[styles.timeline, timelinePadding]}>
-          <TimelineSection {...timelineProps} timeline={timeline} />
+          <TimelineSection {...timelineProps} />
         </View>
       )}
     </View>

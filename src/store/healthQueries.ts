@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { HeartRateSample, Workout, WorkoutTotals } from '../domain/types';
 import { api } from './api';
 
@@ -23,5 +24,9 @@ export const { useGetTotalsQuery, useGetHeartRateQuery } = healthApi;
 /** Returns `workout` with the totals that its list page lacks, once they have loaded. */
 export function useWorkoutWithTotals(workout: Workout): Workout {
   const { currentData: totals } = useGetTotalsQuery(workout.id);
-  return useMemo(() => ({ ...workout, ...totals }), [workout, totals]);
+  return useMemo(() => {
+    const workoutWithTotals = { ...workout, ...totals };
+    // Screens derive their content from the workout, so an unchanged one keeps its identity.
+    return shallowEqual(workoutWithTotals, workout) ? workout : workoutWithTotals;
+  }, [workout, totals]);
 }

@@ -4,43 +4,40 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isMissingLocation } from '../../domain/corrections/proposals';
 import type { Workout } from '../../domain/types';
+import type { TimelineState } from '../../store/mediaQueries';
 import { spacing } from '../../theme/layout';
 import { useAlbumLink } from '../albums/useAlbumLink';
 import { Button } from '../common/Button';
 import { useExportGate } from '../unlocks/useExportGate';
 import { ActionTile } from './ActionTile';
-import type { TimelineSelection } from './useTimelineSelection';
+import { getEntries, useTimelineSelection } from './useTimelineSelection';
 
 export interface DetailActionsProps {
   workout: Workout;
   hasTrack: boolean;
-  selection: TimelineSelection;
+  timeline: TimelineState;
   isWide: boolean;
 }
 
-export function DetailActions({
+export const DetailActions = memo(function DetailActionsView({
   workout,
   hasTrack,
-  selection: { entries, selectedEntry },
+  timeline,
   isWide,
 }: DetailActionsProps): ReactElement {
   const navigation = useNavigation();
   const { requestExport, unlockSheet } = useExportGate(workout);
   const workoutId = workout.id;
   const albumLink = useAlbumLink(workoutId);
+  const entries = getEntries(timeline);
   const missingCount = useMemo(
     () => (hasTrack ? entries.filter(entry => isMissingLocation(entry.item, workout)).length : 0),
     [hasTrack, entries, workout],
   );
-  const openEditor = (): void => {
-    if (selectedEntry) {
-      navigation.navigate('OverlayEditor', { workoutId, assetId: selectedEntry.item.assetId });
-    }
-  };
   return (
     <View style={[styles.actions, isWide && styles.row]}>
       <View style={[styles.actions, styles.row, isWide && styles.wideTiles]}>
@@ -65,15 +62,28 @@ export function DetailActions({
           onPress={() => requestExport(() => navigation.navigate('GpxExport', { workoutId }))}
         />
       </View>
-      <Button
-        icon={Layers}
-        label="Create overlay"
-        isDisabled={!hasTrack || !selectedEntry}
-        onPress={openEditor}
-        style={isWide && styles.wideButton}
-      />
+      <OverlayButton {...{ workout, hasTrack, timeline, isWide }} />
       {unlockSheet}
     </View>
+  );
+});
+
+function OverlayButton({ workout, hasTrack, timeline, isWide }: DetailActionsProps): ReactElement {
+  const navigation = useNavigation();
+  const assetId = useTimelineSelection(timeline).selectedEntry?.item.assetId;
+  const openEditor = (): void => {
+    if (assetId !== undefined) {
+      navigation.navigate('OverlayEditor', { workoutId: workout.id, assetId });
+    }
+  };
+  return (
+    <Button
+      icon={Layers}
+      label="Create overlay"
+      isDisabled={!hasTrack || assetId === undefined}
+      onPress={openEditor}
+      style={isWide && styles.wideButton}
+    />
   );
 }
 

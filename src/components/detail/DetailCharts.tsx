@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sampleEvenly } from '../../domain/collections';
 import {
@@ -20,27 +20,29 @@ import type { RouteTrack } from '../../domain/route/track';
 import type { Workout } from '../../domain/types';
 import { useGetHeartRateQuery } from '../../store/healthQueries';
 import { useAppSelector } from '../../store/hooks';
+import type { TimelineState } from '../../store/mediaQueries';
 import { selectUnitSystem } from '../../store/settings';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { Banner } from '../common/Banner';
 import { ProfileChart } from './ProfileChart';
-import type { TimelineSelection } from './useTimelineSelection';
+import { useTimelineSelection } from './useTimelineSelection';
 
 const MAX_MARK_COUNT = 30;
 
 export interface DetailChartsProps {
   workout: Workout;
   track: RouteTrack | null;
-  selection: TimelineSelection;
+  timeline: TimelineState;
 }
 
 /** Elevation and heart rate over time. Pressing a chart selects the nearest item. */
-export function DetailCharts({
+export const DetailCharts = memo(function DetailChartsView({
   workout,
   track,
-  selection: { entries, selectedEntry, selectAsset },
+  timeline,
 }: DetailChartsProps): ReactElement {
+  const { entries, selectedEntry, selectAsset } = useTimelineSelection(timeline);
   const unitSystem = useAppSelector(selectUnitSystem);
   const { currentData: samples, isError, refetch } = useGetHeartRateQuery(workout.id);
   const elevation = useMemo(
@@ -115,7 +117,7 @@ export function DetailCharts({
       )}
     </View>
   );
-}
+});
 
 /** The selected value, or the profile's range when `selectedValue` is undefined. */
 function formatDetail(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clampNumber } from '../../domain/math';
@@ -19,7 +19,7 @@ import { UnlockButton } from '../unlocks/UnlockButton';
 import { TimelineMap, type TimelineMapProps } from './TimelineMap';
 
 export interface DetailHeroProps
-  extends Pick<TimelineMapProps, 'selection' | 'labels' | 'onOpenViewer'> {
+  extends Pick<TimelineMapProps, 'timeline' | 'labels' | 'onOpenViewer'> {
   workout: Workout;
   route: RouteState;
   hasBackButton: boolean;
@@ -27,7 +27,7 @@ export interface DetailHeroProps
 }
 
 /** The map, or the reason why there is none, under the screen's floating controls. */
-export function DetailHero({
+export const DetailHero = memo(function DetailHeroView({
   workout,
   route,
   hasBackButton,
@@ -76,7 +76,7 @@ export function DetailHero({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: {

@@ -3,28 +3,30 @@ import { sampleEvenly } from '../../domain/collections';
 import { formatCoordinate } from '../../domain/format/text';
 import { interpolatePosition } from '../../domain/route/position';
 import type { MapMarker } from '../../services/MapView';
+import type { TimelineState } from '../../store/mediaQueries';
 import { colors } from '../../theme/colors';
 import { createPhotoMarker, createShapeMarker } from '../map/markers';
 import { RouteMap, type RouteMapProps } from '../map/RouteMap';
 import type { EntryLabels } from './useEntryLabels';
-import type { TimelineSelection } from './useTimelineSelection';
+import { useTimelineSelection } from './useTimelineSelection';
 
 const MAX_DOT_COUNT = 60;
 
 export interface TimelineMapProps extends Omit<RouteMapProps, 'markers' | 'lines'> {
-  selection: TimelineSelection;
+  timeline: TimelineState;
   labels: EntryLabels;
   onOpenViewer: () => void;
 }
 
 /** The route with a dot for each item and a photo pin on the selected one. */
 export function TimelineMap({
-  selection: { entries, selectedEntry, selectAsset },
+  timeline,
   labels,
   onOpenViewer,
   ...mapProps
 }: TimelineMapProps): ReactElement {
   const { track } = mapProps;
+  const { entries, selectedEntry, selectAsset } = useTimelineSelection(timeline);
   const dots = useMemo(
     () =>
       sampleEvenly(entries, MAX_DOT_COUNT).map(entry =>

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMediaCount } from '../../domain/format/text';
 import { selectMediaStatus } from '../../store/deviceSlice';
@@ -19,22 +19,25 @@ import {
   ThumbnailPager,
   type ThumbnailPagerProps,
 } from './ThumbnailPager';
+import { useTimelineSelection } from './useTimelineSelection';
 
-export interface TimelineSectionProps extends ThumbnailPagerProps {
+export interface TimelineSectionProps extends Omit<ThumbnailPagerProps, 'selection'> {
   timeline: TimelineState;
 }
 
-export function TimelineSection({ timeline, ...pagerProps }: TimelineSectionProps): ReactElement {
-  const { entries, selectedEntry } = pagerProps.selection;
+export const TimelineSection = memo(function TimelineSectionView({
+  timeline,
+  ...pagerProps
+}: TimelineSectionProps): ReactElement {
+  const selection = useTimelineSelection(timeline);
+  const { entries, selectedEntry } = selection;
+  const title = useMemo(() => formatMediaCount(entries.map(entry => entry.item)), [entries]);
   return (
     <View style={styles.section}>
       {selectedEntry ? (
         <>
-          <SectionHeader
-            title={formatMediaCount(entries.map(entry => entry.item))}
-            detail={pagerProps.labels.formatCaption(selectedEntry)}
-          />
-          <ThumbnailPager {...pagerProps} />
+          <SectionHeader title={title} detail={pagerProps.labels.formatCaption(selectedEntry)} />
+          <ThumbnailPager {...pagerProps} selection={selection} />
         </>
       ) : (
         <>
@@ -44,7 +47,7 @@ export function TimelineSection({ timeline, ...pagerProps }: TimelineSectionProp
       )}
     </View>
   );
-}
+});
 
 /** What to show for a timeline that has no entries. */
 export function TimelinePlaceholder({ timeline }: { timeline: TimelineState }): ReactElement {

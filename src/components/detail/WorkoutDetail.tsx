@@ -20,7 +20,6 @@ import { DetailHero } from './DetailHero';
 import { DetailSummary } from './DetailSummary';
 import { TimelineSection } from './TimelineSection';
 import { useEntryLabels } from './useEntryLabels';
-import { useTimelineSelection } from './useTimelineSelection';
 
 const WIDE_LAYOUT_MIN_WIDTH = 680;
 /** In a shorter window, or with larger text, the actions scroll with the content. */
@@ -32,6 +31,7 @@ export interface WorkoutDetailProps {
   isPane: boolean;
 }
 
+/** Does not read the selected item: each part that shows it subscribes by itself. */
 export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -40,7 +40,6 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
   const route = useWorkoutRoute(workout.id);
   const track = route.status === 'available' ? route.track : null;
   const timeline = useTimeline(workout);
-  const selection = useTimelineSelection(timeline);
   const labels = useEntryLabels(workout, track);
   const openViewer = useCallback(
     () => navigation.navigate('MediaViewer', { workoutId: workout.id }),
@@ -57,14 +56,14 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
 
   const isWide = (size?.width ?? 0) >= WIDE_LAYOUT_MIN_WIDTH;
   const areActionsFixed = height / fontScale >= FIXED_ACTIONS_MIN_HEIGHT;
-  const timelineProps = { selection, labels, onOpenViewer: openViewer };
+  const timelineProps = { timeline, labels, onOpenViewer: openViewer };
   const paddingBottom = Math.max(isPane ? 0 : insets.bottom, spacing.md);
   const actions = (
     <View style={[styles.actions, { paddingBottom }]}>
       <DetailActions
         workout={workout}
         hasTrack={track !== null}
-        selection={selection}
+        timeline={timeline}
         isWide={isWide}
       />
     </View>
@@ -84,8 +83,8 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
         />
         <View style={styles.sections}>
           <DetailSummary workout={workout} track={track} isWide={isWide} />
-          <TimelineSection {...timelineProps} timeline={timeline} />
-          <DetailCharts workout={workout} track={track} selection={selection} />
+          <TimelineSection {...timelineProps} />
+          <DetailCharts workout={workout} track={track} timeline={timeline} />
         </View>
         {!areActionsFixed && actions}
       </Animated.ScrollView>

@@ -14,10 +14,15 @@ export interface TimelineSelection {
   selectAsset: (assetId: string) => void;
 }
 
+export function getEntries(timeline: TimelineState): TimelineEntry[] {
+  return timeline.status === 'ready' ? timeline.entries : NO_ENTRIES;
+}
+
+/** Renders its caller on every change of the selection. */
 export function useTimelineSelection(timeline: TimelineState): TimelineSelection {
   const dispatch = useAppDispatch();
   const openAssetId = useAppSelector(selectOpenAssetId);
-  const entries = timeline.status === 'ready' ? timeline.entries : NO_ENTRIES;
+  const entries = getEntries(timeline);
   const openIndex = entries.findIndex(entry => entry.item.assetId === openAssetId);
   const defaultIndex = Math.max(
     entries.findIndex(entry => entry.phase === 'during'),
