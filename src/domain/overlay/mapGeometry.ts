@@ -16,14 +16,14 @@ import type { RouteTrack } from '../route/track';
 import { trimRouteEnds } from '../route/trimming';
 import type { BaseMapStyle, Coordinate, Insets, MapRegion, Rect, Size } from '../types';
 import type { OverlayClip } from './clip';
-import { MAP_CENTER, MAP_RECT, MAP_SIZE } from './mapMetrics';
+import { MAP_CENTER, MAP_RECT, MAP_SIZE, MARKER_RADIUS } from './mapMetrics';
 import type { OverlayPrefs, OverlayShape } from './prefs';
 import { areRectsOverlapping, computeBounds, expandRect } from './rects';
 
 const MAX_KEYFRAME_COUNT = 1200;
 /** Follow Me shows about this much travel across the map, within the two bounds below. */
-const FOLLOW_SPAN_S = 180;
-const MIN_FOLLOW_SPAN_M = 700;
+const FOLLOW_SPAN_S = 90;
+const MIN_FOLLOW_SPAN_M = 500;
 const MAX_FOLLOW_SPAN_M = 5000;
 /** Follow Me zooms out until a clip needs at most this many captures along each axis. */
 const MAX_TILES_PER_AXIS = 3;
@@ -44,6 +44,8 @@ export interface MapTile {
 export interface MapGeometry {
   /** The only route data that drawing may use: it lacks the hidden start and end. */
   visibleTrack: RouteTrack;
+  shape: OverlayShape;
+  attributionBox: Rect;
   /** Null when no base map may be drawn. */
   baseMapStyle: BaseMapStyle | null;
   /** True when hiding both ends would leave nothing, so the whole route is drawn with no base map. */
@@ -63,7 +65,11 @@ interface TimedCoordinate extends Coordinate {
   timeS: number;
 }
 
-export function buildMapGeometry(clip: OverlayClip, prefs: MapPrefs): MapGeometry {
+export function buildMapGeometry(
+  clip: OverlayClip,
+  prefs: MapPrefs,
+  attributionBox: Rect,
+): MapGeometry {
   const trimmedTrack = prefs.hideRouteEnds ? trimRouteEnds(clip.track) : null;
   const visibleTrack = trimmedTrack ?? clip.track;
   const isRouteTooShort = prefs.hideRouteEnds && !trimmedTrack;
@@ -73,7 +79,7 @@ export function buildMapGeometry(clip: OverlayClip, prefs: MapPrefs): MapGeometr
   const positions = samplePositions(visibleTrack, clip);
   const region = isFollowing
     ? chooseFollowRegion(visibleTrack, positions)
-    : fitWholeRoute(visibleTrack, getRoutePadding(prefs.shape, baseMapStyle !== null));
+    : fitWholeRoute(visibleTrack, getRoutePadding(prefs.shape, baseMapStyle && attributionBox));
   const projectCoordinate = createProjector(region, MAP_RECT);
   const path = positions.map(position => ({
     timeS: position.timeS,
@@ -81,6 +87,8 @@ export function buildMapGeometry(clip: OverlayClip, prefs: MapPrefs): MapGeometr
   }));
   return {
     visibleTrack,
+    shape: prefs.shape,
+    attributionBox,
     baseMapStyle,
     isRouteTooShort,
     markerRange: trimmedTrack ? getPlayheadRange(trimmedTrack, clip) : { startS: 0, endS: null },
@@ -127,15 +135,10 @@ function getPlayheadRange(track: RouteTrack, clip: OverlayClip): MapGeometry['ma
 }
 
 /** Keeps the route and its marker inside the shape and clear of the attribution. */
-function getRoutePadding(shape: OverlayShape, hasAttribution: boolean): Insets {
-  if (shape === 'circle') {
-    return hasAttribution
-      ? { top: 190, right: 200, bottom: 240, left: 200 }
-      : createUniformInsets(195);
-  }
-  return hasAttribution
-    ? { top: 115, right: 115, bottom: 225, left: 115 }
-    : createUniformInsets(125);
+function getRoutePadding(shape: OverlayShape, attributionBox: Rect | null): Insets {
+  const inset = shape === 'circle' ? 200 : 120;
+  const bottom = attributionBox ? MAP_SIZE - attributionBox.y + MARKER_RADIUS : inset;
+  return { ...createUniformInsets(inset), bottom };
 }
 
 function fitWholeRoute(track: RouteTrack, padding: Insets): MapRegion {

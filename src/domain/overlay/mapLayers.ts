@@ -5,14 +5,13 @@ import type { OverlayClip } from './clip';
 import { createLayer, type ImageCrop, type OverlayLayer } from './layers';
 import type { MapGeometry } from './mapGeometry';
 import {
-  ATTRIBUTION_BOXES,
   MAP_CENTER,
   MAP_CORNER_RADII,
   MAP_RECT,
   MARKER_HALO_RADIUS,
   SHADOW_EXTENT,
 } from './mapMetrics';
-import type { OverlayShape, OverlayStyle } from './prefs';
+import type { OverlayStyle } from './prefs';
 import { expandRect } from './rects';
 import { buildRouteLayers } from './routeLayers';
 
@@ -23,10 +22,9 @@ const ATTRIBUTION_CORNER_RADIUS = 20;
 export function buildMapLayers(
   clip: OverlayClip,
   geometry: MapGeometry,
-  shape: OverlayShape,
   images: MapImage[] | null,
 ): OverlayLayer[] {
-  const { baseMapStyle, tiles, cameraMotion } = geometry;
+  const { shape, baseMapStyle, tiles, cameraMotion } = geometry;
   const baseImages = baseMapStyle && images ? images : [];
   const style = baseMapStyle && images ? baseMapStyle : 'routeOnly';
   const cornerRadius = MAP_CORNER_RADII[shape];
@@ -43,7 +41,7 @@ export function buildMapLayers(
       : [createLayer('backdrop', { kind: 'backdrop' }, MAP_RECT, { mask })]),
     ...groundLayers.map(layer => ({ ...layer, mask, motion: cameraMotion })),
     ...buildMarkerLayers(clip, geometry, style, mask),
-    ...baseImages.slice(0, 1).map(image => buildAttributionLayer(image, shape)),
+    ...baseImages.slice(0, 1).map(image => buildAttributionLayer(image, geometry)),
     createLayer('frame', { kind: 'frame', cornerRadius }, expandRect(MAP_RECT, SHADOW_EXTENT)),
   ];
 }
@@ -75,8 +73,10 @@ function buildMarkerLayers(
   ];
 }
 
-function buildAttributionLayer(image: MapImage, shape: OverlayShape): OverlayLayer {
-  const box = ATTRIBUTION_BOXES[shape];
+function buildAttributionLayer(
+  image: MapImage,
+  { shape, attributionBox: box }: MapGeometry,
+): OverlayLayer {
   const source = image.attributionRect;
   const scale = Math.min(box.width / source.width, box.height / source.height);
   const width = source.width * scale;

@@ -21,9 +21,25 @@ export const FRAME_WIDTH = 14;
 /** How far the shadows of the map and the panel reach beyond their edges. */
 export const SHADOW_EXTENT = 30;
 
-/** The provider's logo is fitted into this box, which lies whole inside the shape. */
-export const ATTRIBUTION_BOXES: Record<OverlayShape, Rect> = {
-  rectangle: { x: 30, y: 844, width: 380, height: 126 },
-  rounded: { x: 54, y: 830, width: 380, height: 126 },
-  circle: { x: 310, y: 816, width: 380, height: 126 },
+/** Below this size the provider's logo takes a larger share of the map, to stay legible. */
+const MIN_REGULAR_SIZE_PCT = 25;
+
+const ATTRIBUTION_BOXES: Record<OverlayShape, Record<'regular' | 'compact', Rect>> = {
+  rectangle: {
+    regular: { x: 30, y: 844, width: 380, height: 126 },
+    compact: { x: 30, y: 784, width: 560, height: 186 },
+  },
+  rounded: {
+    regular: { x: 58, y: 824, width: 380, height: 126 },
+    compact: { x: 58, y: 764, width: 560, height: 186 },
+  },
+  circle: {
+    regular: { x: 310, y: 816, width: 380, height: 126 },
+    compact: { x: 220, y: 710, width: 560, height: 186 },
+  },
 };
+
+/** The provider's logo is fitted into this box, which lies whole inside the shape. */
+export function getAttributionBox(shape: OverlayShape, sizePct: number): Rect {
+  return ATTRIBUTION_BOXES[shape][sizePct < MIN_REGULAR_SIZE_PCT ? 'compact' : 'regular'];
+}

@@ -1,6 +1,7 @@
 import { clampNumber } from '../math';
 import type { Point, Size } from '../types';
 import { MAP_SIZE } from './mapMetrics';
+import { STANDARD_PANEL_HEIGHT } from './panelLayout';
 import type { OverlayPosition } from './prefs';
 
 /** Fractions of the media's short edge. */
@@ -10,8 +11,6 @@ const GAP = 0.02;
 const MIN_PANEL_SCALE = 0.25;
 export const MAX_PANEL_SCALE = 0.46;
 
-/** A shorter panel is scaled as if it were this tall, so that a lone line does not grow huge. */
-const MIN_MATCHED_PANEL_HEIGHT = 800;
 /** The panel stays beside the map unless it would be smaller than this share of a stacked one. */
 const MIN_BESIDE_RATIO = 0.75;
 
@@ -44,8 +43,9 @@ export function computePlacement(
   const mapLength = Math.max(Math.round((shortEdge * sizePct) / 100), 1);
   const gap = panelSize.width > 0 ? shortEdge * GAP : 0;
 
+  // A lone line is scaled like a standard panel, so that it does not grow huge.
   const preferredScale = clampNumber(
-    mapLength / Math.max(panelSize.height, MIN_MATCHED_PANEL_HEIGHT),
+    mapLength / Math.max(panelSize.height, STANDARD_PANEL_HEIGHT),
     (shortEdge * MIN_PANEL_SCALE) / MAP_SIZE,
     (shortEdge * MAX_PANEL_SCALE) / MAP_SIZE,
   );

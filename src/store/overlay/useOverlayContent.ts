@@ -3,6 +3,7 @@ import type { OverlayClip } from '../../domain/overlay/clip';
 import type { OverlayLayer } from '../../domain/overlay/layers';
 import { buildMapGeometry, type MapGeometry } from '../../domain/overlay/mapGeometry';
 import { buildMapLayers } from '../../domain/overlay/mapLayers';
+import { getAttributionBox } from '../../domain/overlay/mapMetrics';
 import { layoutPanel, type PanelLayout } from '../../domain/overlay/panelLayout';
 import { isBrandDrawn, type OverlayPrefs } from '../../domain/overlay/prefs';
 import { buildMetricSeries, type MetricSeries } from '../../domain/overlay/readings';
@@ -21,7 +22,7 @@ export interface OverlayContent {
   panel: PanelLayout;
 }
 
-/** Lays out the overlay for the whole clip. Its position and size change none of the result. */
+/** Lays out the overlay for the whole clip. Moving it recomputes nothing. */
 export function useOverlayContent(
   clip: OverlayClip,
   prefs: OverlayPrefs,
@@ -31,17 +32,15 @@ export function useOverlayContent(
   const unitSystem = useAppSelector(selectUnitSystem);
   const { uses24HourClock } = useAppSelector(selectLocale);
   const hasBrand = isBrandDrawn(prefs, useAppSelector(selectIsPro));
+  const attributionBox = getAttributionBox(shape, prefs.sizePct);
 
   const geometry = useMemo(
-    () => buildMapGeometry(clip, { mode, style, shape, hideRouteEnds }),
-    [clip, mode, style, shape, hideRouteEnds],
+    () => buildMapGeometry(clip, { mode, style, shape, hideRouteEnds }, attributionBox),
+    [clip, mode, style, shape, hideRouteEnds, attributionBox],
   );
   const baseMap = useBaseMap(geometry);
   const images = baseMap.status === 'ready' ? baseMap.images : null;
-  const mapLayers = useMemo(
-    () => buildMapLayers(clip, geometry, shape, images),
-    [clip, geometry, shape, images],
-  );
+  const mapLayers = useMemo(() => buildMapLayers(clip, geometry, images), [clip, geometry, images]);
   const series = useMemo(
     () => buildMetricSeries(clip, metrics, { heartRates, unitSystem, uses24HourClock }),
     [clip, metrics, heartRates, unitSystem, uses24HourClock],
