@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { FakeAsset } from '../dev/media/FakeAsset';
 import type { AppSettings } from '../src/store/settings';
 import type { TestServices } from './createTestServices';
-import { openWorkout, pressEnabledButton, readStoredRecords, waitUntilAbsent } from './exportFlows';
+import { openWorkout, pressEnabledButton, readStoredRecords } from './exportFlows';
 import { buildHeartRateA, buildPhoto, buildRouteA, buildWorkout } from './fixtures';
 import { flushUpdates, renderApp, type RenderAppOptions } from './renderApp';
 
@@ -54,7 +54,7 @@ export async function openReview() {
 export async function confirmSave(buttonName = 'Save to library') {
   await pressEnabledButton(buttonName);
   await flushUpdates();
-  await waitUntilAbsent(/^Saving your/);
+  await waitFor(() => expect(screen.queryAllByText(/^Saving your/).length).toBe(0));
   await screen.findByText(/saved to your library/);
 }
 

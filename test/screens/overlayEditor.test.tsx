@@ -22,8 +22,8 @@ const UNCACHED_CLOUD_VIDEO = buildVideo({ isCloudOnly: true, hasCachedPreview: f
 async function fireGesture(testId: string, change: object) {
   act(() =>
     fireGestureHandler(getByGestureTestId(testId), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
+      { state: State.BEGAN, scale: 1 },
+      { state: State.ACTIVE, scale: 1 },
       { state: State.ACTIVE, ...change },
       { state: State.END, ...change },
     ]),
@@ -78,7 +78,7 @@ describe('preview', () => {
     await screen.findByText(/The preview couldn’t be loaded/);
     delete services.mediaLibrary.errors.getPreview;
     await pressEnabledButton('Try again');
-    await waitFor(() => expect(screen.queryByText(/The preview couldn’t be loaded/)).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText(/couldn’t be loaded/).length).toBe(0));
   });
 });
 
