@@ -1,6 +1,5 @@
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import type { Page } from 'playwright-core';
-import { DEVICE_SIZES } from '../../dev/preview/devices';
 import { openPreview, readLastSavedOutput } from './openPreview';
 import {
   SHOWCASE_ITEMS,
@@ -19,6 +18,8 @@ import {
 } from './pixels';
 
 const PRO = { pro: 'monthly' } as const;
+/** At a tablet’s real pixel count, font hinting no longer moves the preview’s glyph edges. */
+const TABLET_PIXEL_SIZE = { width: 2360, height: 1640 };
 const BRAND_ICON_COLOR: Rgb = [0x9b, 0xdc, 0x96];
 const WHITE: Rgb = [255, 255, 255];
 
@@ -78,7 +79,7 @@ test.each([
   ['Full Route', 'Muted', 'Rounded'],
   ['Follow Me', 'Standard', 'Circle'],
 ])('a saved photo matches its preview in %s, %s and %s', async (...choices) => {
-  const page = await openPreview(PRO, DEVICE_SIZES.tablet);
+  const page = await openPreview(PRO, TABLET_PIXEL_SIZE);
   await openEditor(page, SHOWCASE_ITEMS.photo);
   for (const choice of choices) {
     await pressControl(page, 'radio', choice);

@@ -150,6 +150,12 @@ describe('base map', () => {
     expect(await screen.findByTestId('overlay-attribution')).toBeOnTheScreen();
   });
 
+  it('loads by itself when the connection returns', async () => {
+    const services = await openEditor(buildPhoto(), { networkType: 'offline' });
+    act(() => services.networkMonitor.setNetworkType('wifi'));
+    expect(await screen.findByTestId('overlay-attribution')).toBeOnTheScreen();
+  });
+
   it('captures nothing without a Maps key', async () => {
     const services = await openEditor(buildPhoto(), {
       prepare: fakes => (fakes.mapTileSource.isConfigured = false),

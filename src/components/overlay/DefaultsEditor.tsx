@@ -14,7 +14,7 @@ import { BaseMapNotice } from './BaseMapNotice';
 import { EditorLayout } from './EditorLayout';
 import type { EditablePrefs } from './PrefsLoader';
 import { OverlayPreview } from './preview/OverlayPreview';
-import { SAMPLE_SIZE, SampleLandscape } from './preview/SampleLandscape';
+import { SampleLandscape } from './preview/SampleLandscape';
 
 export interface DefaultsEditorProps extends EditablePrefs {
   title: string;
@@ -47,7 +47,7 @@ export function DefaultsEditor({ title, prefs, onChange }: DefaultsEditorProps):
           <OverlayPreview
             content={content}
             position={prefs}
-            outputSize={SAMPLE_SIZE}
+            outputSize={null}
             playback={playback}
             onPositionChange={onChange}
             badge={<Tag label="Sample" color={colors.title} appearance="floating" />}

@@ -18,7 +18,10 @@ interface CaptureRequest {
   attempt: number;
 }
 
-/** Captures the geometry's tiles. The files last until the tiles change or the caller unmounts. */
+/**
+ * Captures the geometry's tiles, and again after a failure when the network changes. The files last
+ * until the tiles change or the caller unmounts.
+ */
 export function useBaseMap({ baseMapStyle, tiles }: MapGeometry): BaseMapState {
   const services = useServices();
   const [attempt, setAttempt] = useState(0);
@@ -32,9 +35,9 @@ export function useBaseMap({ baseMapStyle, tiles }: MapGeometry): BaseMapState {
       return;
     }
     const controller = new AbortController();
-    const storeState = (state: BaseMapState): void => {
+    const storeState = (newState: BaseMapState): void => {
       if (!controller.signal.aborted) {
-        setResult({ request, state });
+        setResult({ request, state: newState });
       }
     };
     const capture = captureTiles(services, request.style, request.tiles, controller.signal).then(
@@ -54,13 +57,19 @@ export function useBaseMap({ baseMapStyle, tiles }: MapGeometry): BaseMapState {
     };
   }, [request, services]);
 
+  const state = result?.request === request ? result.state : null;
+  useEffect(
+    () => (state?.status === 'failed' ? services.networkMonitor.subscribe(state.retry) : undefined),
+    [services, state],
+  );
+
   if (baseMapStyle === null) {
     return { status: 'notNeeded' };
   }
   if (!services.mapTileSource.isConfigured) {
     return { status: 'notConfigured' };
   }
-  return result?.request === request ? result.state : { status: 'loading' };
+  return state ?? { status: 'loading' };
 }
 
 /** Stops early when `signal` aborts. A rejection leaves no file. */

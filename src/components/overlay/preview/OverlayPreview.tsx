@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import type { OverlayPosition } from '../../../domain/overlay/prefs';
 import type { Size } from '../../../domain/types';
 import type { OverlayContent } from '../../../store/overlay/useOverlayContent';
@@ -16,7 +16,8 @@ const AMBIENT_BLUR_RADIUS = 24;
 export interface OverlayPreviewProps {
   content: OverlayContent;
   position: OverlayPosition;
-  outputSize: Size;
+  /** Null gives the media the proportions of the available space. */
+  outputSize: Size | null;
   playback: Playback;
   onPositionChange: (position: OverlayPosition) => void;
   /** A status `Tag`, shown on the edge that the overlay leaves free. */
@@ -33,12 +34,23 @@ export function OverlayPreview({
   badge,
   ambientImageUri,
   children,
+  outputSize: fixedOutputSize,
   ...canvasProps
 }: OverlayPreviewProps): ReactElement {
-  const { outputSize, position } = canvasProps;
   const [areaSize, handleLayout] = useLayoutSize();
+  const outputSize = useMemo(
+    () =>
+      fixedOutputSize ??
+      (areaSize && {
+        width: areaSize.width * PixelRatio.get(),
+        height: areaSize.height * PixelRatio.get(),
+      }),
+    [fixedOutputSize, areaSize],
+  );
   const pointsPerPixel =
-    areaSize && Math.min(areaSize.width / outputSize.width, areaSize.height / outputSize.height);
+    areaSize &&
+    outputSize &&
+    Math.min(areaSize.width / outputSize.width, areaSize.height / outputSize.height);
   return (
     <View onLayout={handleLayout} style={styles.area}>
       {ambientImageUri !== undefined && (
@@ -48,7 +60,7 @@ export function OverlayPreview({
           style={[StyleSheet.absoluteFill, styles.ambient]}
         />
       )}
-      {pointsPerPixel !== null && (
+      {outputSize && pointsPerPixel !== null && (
         <View
           style={[
             styles.media,
@@ -61,13 +73,14 @@ export function OverlayPreview({
           {children}
           <OverlayCanvas
             {...canvasProps}
+            outputSize={outputSize}
             mapLayers={content.mapLayers}
             panel={content.panel}
             pointsPerPixel={pointsPerPixel}
           />
         </View>
       )}
-      <View style={[styles.badges, position.yPct > 50 ? styles.top : styles.bottom]}>
+      <View style={[styles.badges, canvasProps.position.yPct > 50 ? styles.top : styles.bottom]}>
         {badge}
         {content.baseMap.status === 'loading' && (
           <Tag label="Loading map…" icon={MapIcon} color={colors.title} appearance="floating" />

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import type { Size } from '../../../domain/types';
 
-export const SAMPLE_SIZE: Size = { width: 1200, height: 1200 };
+const SIZE = 1200;
 
 const SKY_COLORS = ['#27477A', '#8A86B0', '#F2AE8B', '#FFDDA6'];
 const SUN_COLOR = '#FFF3D1';
@@ -30,14 +29,14 @@ const SNOW_PATH =
   'M290 380 350 450 395 425 448 485 400 468 368 505 322 470 290 510 272 462 205 492Z' +
   'M985 405 1052 479 1008 468 984 505 956 468 880 491 900 470Z';
 
-/** Mountains at dawn, with both bright and dark areas to judge an overlay against. */
+/** Mountains at dawn, with both bright and dark areas to judge an overlay against. It fills its parent. */
 export const SampleLandscape = memo(function SampleLandscapeSvg(): ReactElement {
-  const { width, height } = SAMPLE_SIZE;
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox={`0 0 ${width} ${height}`}
+      viewBox={`0 0 ${SIZE} ${SIZE}`}
+      preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >
       <Defs>
@@ -47,11 +46,11 @@ export const SampleLandscape = memo(function SampleLandscapeSvg(): ReactElement 
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width={width} height={height} fill="url(#sampleSky)" />
+      <Rect width={SIZE} height={SIZE} fill="url(#sampleSky)" />
       <Circle cx={720} cy={520} r={150} fill={SUN_COLOR} fillOpacity={0.2} />
       <Circle cx={720} cy={520} r={84} fill={SUN_COLOR} />
       {RIDGES.map(({ color, line }) => (
-        <Path key={color} d={`${line}V${height}H0Z`} fill={color} />
+        <Path key={color} d={`${line}V${SIZE}H0Z`} fill={color} />
       ))}
       <Path d={SNOW_PATH} fill={SNOW_COLOR} />
     </Svg>
