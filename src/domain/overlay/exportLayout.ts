@@ -7,9 +7,10 @@ import type { OverlayPosition } from './prefs';
 import { MAX_SHEET_SIZE, SpritePacker } from './spritePacking';
 
 /**
- * An exporter keeps a sheet decoded while any of its sprites is visible. Sprites that last longer
- * than this get their own sheets, so that they do not keep the others in memory.
+ * An exporter keeps a sheet decoded while any of its sprites is visible. Sprites share a sheet only
+ * with others of a similar lifetime, so that a lasting one does not keep brief ones in memory.
  */
+const LIFETIMES = ['permanent', 'lasting', 'brief'] as const;
 const MAX_BRIEF_DURATION_S = 5;
 
 export interface Sprite {
@@ -147,15 +148,21 @@ function packSources(placedLayers: PlacedLayer[]): {
     sources[index] = { image: { sheetIndex }, sourceRect };
   };
 
-  const isBrief = (index: number): boolean => {
-    const { startS, endS } = placedLayers[index].layer;
-    return endS !== null && endS - startS <= MAX_BRIEF_DURATION_S;
-  };
   const indexesByStart = placedLayers
     .map((_, index) => index)
     .sort((a, b) => placedLayers[a].layer.startS - placedLayers[b].layer.startS || a - b);
-  indexesByStart.filter(index => !isBrief(index)).forEach(addSource);
-  packer.closeSheet();
-  indexesByStart.filter(isBrief).forEach(addSource);
+  for (const lifetime of LIFETIMES) {
+    indexesByStart
+      .filter(index => getLifetime(placedLayers[index].layer) === lifetime)
+      .forEach(addSource);
+    packer.closeSheet();
+  }
   return { sheets, sources };
+}
+
+function getLifetime({ startS, endS }: OverlayLayer): (typeof LIFETIMES)[number] {
+  if (endS === null) {
+    return 'permanent';
+  }
+  return endS - startS <= MAX_BRIEF_DURATION_S ? 'brief' : 'lasting';
 }
