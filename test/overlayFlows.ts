@@ -50,6 +50,12 @@ export async function openReview() {
   await screen.findByText('Resolution');
 }
 
+export async function startSave() {
+  await openReview();
+  await pressEnabledButton('Save to library');
+  await flushUpdates();
+}
+
 /** From the open review until the sheet has closed. */
 export async function confirmSave(buttonName = 'Save to library') {
   await pressEnabledButton(buttonName);

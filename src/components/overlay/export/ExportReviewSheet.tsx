@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import type { OverlayClip } from '../../../domain/overlay/clip';
 import { decideDownload } from '../../../domain/overlay/downloadPolicy';
+import type { SpriteSheet } from '../../../domain/overlay/exportLayout';
 import type { OverlayPrefs } from '../../../domain/overlay/prefs';
 import type { MediaItem } from '../../../domain/types';
 import { getErrorCode } from '../../../services/ServiceError';
@@ -76,7 +77,7 @@ export function ExportReviewSheet(props: ExportReviewSheetProps): ReactElement {
       mapLayers: content.mapLayers,
       series: content.series,
       consentedNetworkType: decision === 'needsConsent' ? networkType : null,
-      drawSheet: sheet => <SpriteSheetDrawing sheet={sheet} />,
+      drawSheet,
     });
   const hasProbeFailed = !original && error !== undefined;
   const failure = hasProbeFailed
@@ -116,4 +117,8 @@ export function ExportReviewSheet(props: ExportReviewSheetProps): ReactElement {
       )}
     </Sheet>
   );
+}
+
+function drawSheet(sheet: SpriteSheet): ReactElement {
+  return <SpriteSheetDrawing sheet={sheet} />;
 }
