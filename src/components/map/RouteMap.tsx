@@ -79,7 +79,8 @@ function RouteMapContent({
   return (
     <>
       {mapTileSource.isConfigured && (hasTiles || !isOffline) && (
-        <View aria-hidden={!hasTiles} style={StyleSheet.absoluteFill}>
+        // A flattened view would move the map to another parent, and Android then recreates it.
+        <View aria-hidden={!hasTiles} collapsable={false} style={StyleSheet.absoluteFill}>
           <MapView
             {...scene}
             attributionInsets={attributionInsets}
