@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { SelectableItem } from '../../../domain/corrections/review';
 import { createUniformInsets } from '../../../domain/mercator';
@@ -23,11 +23,20 @@ export interface ReviewMapProps {
   items: SelectableItem[];
 }
 
-export function ReviewMap({ track, items }: ReviewMapProps): ReactElement {
+/** A check box responds first, and the markers follow in an interruptible render. */
+export function ReviewMap(props: ReviewMapProps): ReactElement {
+  const checkedItems = useDeferredValue(useSelection(props.items).checkedItems);
+  return <SelectionMap {...props} checkedItems={checkedItems} />;
+}
+
+const SelectionMap = memo(function SelectionMapView({
+  track,
+  items,
+  checkedItems,
+}: ReviewMapProps & { checkedItems: SelectableItem[] }): ReactElement {
   const isWide = useIsWideWindow();
   const { height } = useWindowDimensions();
   const hasPhotoPins = isWide && height >= MIN_PHOTO_PIN_WINDOW_HEIGHT;
-  const { checkedItems } = useSelection(items);
   const scene = useMemo(() => buildReviewScene(track, items), [track, items]);
   return (
     <RouteMap
@@ -39,7 +48,7 @@ export function ReviewMap({ track, items }: ReviewMapProps): ReactElement {
       style={styles.map}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { flex: 1 },

@@ -55,8 +55,9 @@ export function buildSelectionMarkers(
 ): MapMarker[] {
   const accessibilityLabel = 'Selected position';
   const shape = checkedItems.length > MAX_DOT_COUNT / 2 ? 'dot' : 'largeDot';
-  const dots = sampleEvenly(checkedItems, MAX_DOT_COUNT).map(({ proposal }) => {
-    const id = `selected-${proposal.assetId}`;
+  const dots = sampleEvenly(checkedItems, MAX_DOT_COUNT).map(({ proposal }, index) => {
+    // A toggle shifts the whole sample. With these IDs the markers move instead of remounting.
+    const id = `selected-${index}`;
     const coordinate = getNewLocation(proposal);
     return createShapeMarker({ id, coordinate, accessibilityLabel }, shape);
   });
