@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { AppText } from './AppText';
+
+/** iOS dismisses a modal asynchronously, and refuses to present another until it has. */
+const MODAL_DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -57,13 +60,15 @@ export function Sheet({
 
   const handleClose = (): void => {
     isShownRef.current = false;
-    setCloseCount(count => count + 1);
+    setTimeout(() => setCloseCount(count => count + 1), MODAL_DISMISSAL_MS);
   };
 
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled
+      // The swipe reads `closable` again only when `gestureEnabled` changes.
+      gestureEnabled={isDismissible}
+      headerAlwaysVisible
       animated={!isMotionReduced}
       closable={isDismissible}
       onClose={handleClose}
