@@ -49,7 +49,8 @@ export function ViewerPager({
       showsHorizontalScrollIndicator={false}
       onScroll={handleScroll}
       renderItem={({ item: entry, index }) => (
-        <View aria-hidden={index !== selectedIndex} style={pageSize}>
+        // Flattening this view when it becomes visible would move its player to another parent.
+        <View aria-hidden={index !== selectedIndex} collapsable={false} style={pageSize}>
           {Math.abs(index - selectedIndex) <= 1 && (
             <ViewerPage
               key={entry.item.assetId}
