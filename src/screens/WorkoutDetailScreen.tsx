@@ -11,13 +11,14 @@ export function WorkoutDetailScreen({
 }: ScreenPropsOf<'WorkoutDetail'>): ReactElement {
   const isWideWindow = useIsWideWindow();
   const isFocused = useIsFocused();
+  const isAboveTabs = navigation.getState().routes[1]?.key === route.key;
 
   // When the window widens, the split view below this screen shows the same workout.
   useEffect(() => {
-    if (isWideWindow && isFocused) {
+    if (isWideWindow && isFocused && isAboveTabs) {
       navigation.goBack();
     }
-  }, [isWideWindow, isFocused, navigation]);
+  }, [isWideWindow, isFocused, isAboveTabs, navigation]);
 
   return (
     <WorkoutLoader workoutId={route.params.workoutId} title="Workout">

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { DEVICE_SIZES } from '../../dev/preview/devices';
 import { splitIntoChunks } from '../../src/domain/collections';
 import { createExportRecord } from '../../src/domain/exportHistory/exportRecord';
 import { EXPORT_CHUNK_SIZE } from '../../src/store/exportHistory/exportHistory';
 import { openSettings, pressEnabledButton } from '../exportFlows';
 import { buildWorkout } from '../fixtures';
-import { renderApp } from '../renderApp';
+import { flushUpdates, renderApp } from '../renderApp';
 
 function buildStoredHistory(recordCount: number) {
   const output = { kind: 'gpx', outputAssetId: null, bytes: 82_000 } as const;
@@ -34,6 +35,17 @@ test('a record opens its workout', async () => {
   await openHistory({ workouts: [buildWorkout()], storedValues: buildStoredHistory(1) });
   await pressEnabledButton(/^GPX file/);
   expect(await screen.findByRole('button', { name: 'Fix locations' })).toBeOnTheScreen();
+});
+
+test('a record opens its workout in a wide window', async () => {
+  await openHistory({
+    workouts: [buildWorkout()],
+    storedValues: buildStoredHistory(1),
+    windowSize: DEVICE_SIZES.tablet,
+  });
+  await pressEnabledButton(/^GPX file/);
+  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Fix locations' })).toBeOnTheScreen();
 });
 
 test('a record stays readable when its workout is gone', async () => {
