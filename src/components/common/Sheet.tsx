@@ -40,6 +40,7 @@ export function Sheet({
   const isMotionReduced = useReducedMotion();
   const [closeCount, setCloseCount] = useState(0);
   const reportedCloseCountRef = useRef(0);
+  const [modalLayoutCount, setModalLayoutCount] = useState(0);
 
   useEffect(() => {
     if (closeCount !== reportedCloseCountRef.current) {
@@ -75,7 +76,12 @@ export function Sheet({
       overlayColor={colors.black}
       defaultOverlayOpacity={0.55}
       backdropProps={{ role: 'button', 'aria-label': 'Close' }}
-      containerStyle={styles.sheet}
+      // The library repositions the sheet only when its size changes, and a tablet's rotation leaves
+      // that the same. Each layout of the modal therefore changes the height by one point.
+      ExtraOverlayComponent={
+        <View style={styles.modalFrame} onLayout={() => setModalLayoutCount(count => count + 1)} />
+      }
+      containerStyle={[styles.sheet, { paddingTop: modalLayoutCount % 2 }]}
       indicatorStyle={styles.handle}
     >
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
@@ -99,6 +105,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.raised,
   },
+  modalFrame: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
