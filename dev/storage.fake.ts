@@ -2,6 +2,9 @@ import type { KeyValueStorage } from '../src/services/KeyValueStorage';
 import { ServiceError } from '../src/services/ServiceError';
 import { FakeService } from './support/FakeService';
 
+/** The limit of SQLite on Android 11. */
+const MAX_SQL_PARAMETER_COUNT = 999;
+
 export class FakeStorage extends FakeService<KeyValueStorage> implements KeyValueStorage {
   /** Clearing it simulates a reinstall. */
   values: Map<string, string>;
@@ -20,6 +23,9 @@ export class FakeStorage extends FakeService<KeyValueStorage> implements KeyValu
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
     await this.simulateCall('getMany', [keys]);
+    if (keys.length > MAX_SQL_PARAMETER_COUNT) {
+      throw new ServiceError('unknown', `Too many SQL variables: ${keys.length}`);
+    }
     return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
   }
 

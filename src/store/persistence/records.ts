@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/collections';
 import { ServiceError } from '../../services/ServiceError';
 import type { AppThunk, RootState } from '../types';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
@@ -5,6 +6,8 @@ import { damagedRecordFound, recordsChanged } from './recordsSlice';
 
 /** Android can write values of about 2 MB but not read them. A character takes up to 3 bytes. */
 const MAX_RECORD_LENGTH = 500_000;
+/** SQLite on Android 11 refuses a query with more than 999 parameters. */
+const MAX_KEYS_PER_READ = 900;
 const BACKUP_KEY_PREFIX = 'backup/';
 const NO_RECORDS = {};
 
@@ -68,7 +71,10 @@ function readRecords<Data>(format: RecordFormat<Data>): AppThunk {
     const prefix = `${format.name}/`;
     const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
     const records: Records<Data> = {};
-    for (const [key, text] of Object.entries(await storage.getMany(keys))) {
+    const textsByChunk = await Promise.all(
+      splitIntoChunks(keys, MAX_KEYS_PER_READ).map(chunk => storage.getMany(chunk)),
+    );
+    for (const [key, text] of textsByChunk.flatMap(texts => Object.entries(texts))) {
       const decoded = decodeRecord(format, text ?? '');
       if (decoded.status === 'valid') {
         records[key.slice(prefix.length)] = decoded.data;

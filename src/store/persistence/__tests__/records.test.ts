@@ -41,6 +41,15 @@ test.each([
   expect(getCounter()).toEqual({ count: 7 });
 });
 
+test('loads more records than one SQL query can name', async () => {
+  const { storage, store } = createCounterStore();
+  for (let index = 0; index < 2000; index += 1) {
+    storage.values.set(`counter/${index}`, '{"version":3,"data":{"count":7}}');
+  }
+  await store.dispatch(loadRecords(counterFormat));
+  expect(Object.keys(selectRecords(store.getState(), counterFormat))).toHaveLength(2000);
+});
+
 test('an update loads the stored value first', async () => {
   const { store, getCounter } = createCounterStore('{"version":3,"data":{"count":7}}');
   await store.dispatch(incrementCounter());
