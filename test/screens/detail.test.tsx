@@ -11,6 +11,8 @@ import {
 } from '../fixtures';
 import { renderApp, setWindowSize } from '../renderApp';
 
+const WITH_HIDDEN = { includeHiddenElements: true };
+
 const buildPhotoAt = time => buildPhoto({ assetId: time, captureTime: toIsoTime(time) });
 const findButton = name => screen.findByRole('button', { name });
 const pressButton = async name => fireEvent.press(await findButton(name));
@@ -172,6 +174,14 @@ describe('viewer', () => {
     await pressButton('Video at 08:30');
     await pressButton('Play');
     expect(await findButton('Pause')).toBeOnTheScreen();
+  });
+
+  test('mounts a player for the current video only', async () => {
+    const laterVideo = buildVideo({ assetId: 'later', captureTime: toIsoTime('09:30:00') });
+    await openDetail({ media: [buildVideo(), laterVideo] });
+    await pressButton('Video at 08:30');
+    await waitFor(() => expect(screen.getAllByLabelText('Play', WITH_HIDDEN)).toHaveLength(2));
+    expect(screen.getAllByTestId('video', WITH_HIDDEN)).toHaveLength(1);
   });
 });
 

@@ -59,7 +59,11 @@ function VideoPage({ item, preview, isCurrent }: VideoPageProps): ReactElement {
   return (
     <>
       <View style={styles.surface}>
-        <VideoSurface preview={preview} playback={playback} />
+        {/* A phone has few video decoders, so a neighbouring page shows only its poster. */}
+        <VideoSurface
+          preview={isCurrent ? preview : { ...preview, videoUri: null }}
+          playback={playback}
+        />
       </View>
       <View style={styles.controls}>
         {preview.videoUri === null ? (
