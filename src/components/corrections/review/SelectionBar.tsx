@@ -29,7 +29,12 @@ export function SelectionBar({ items }: SelectionBarProps): ReactElement {
   };
   return (
     <View style={styles.bar}>
-      <AppText variant="eyebrow" color={colors.muted} aria-live="polite" style={styles.count}>
+      <AppText
+        variant="eyebrow"
+        color={colors.muted}
+        accessibilityLiveRegion="polite"
+        style={styles.count}
+      >
         {formatInteger(checkedItems.length)} selected
       </AppText>
       <TextAction
