@@ -59,7 +59,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="RouteMap" component={RouteMapScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="MissingLocations" component={MissingLocationsScreen} />
-        <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+        <Stack.Screen name="Corrections" component={CorrectionsScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="CameraClock" component={CameraClockScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="CorrectionHistory" component={CorrectionHistoryScreen} />
         <Stack.Screen
