@@ -115,6 +115,6 @@ export function applyScenario(
   }
   services.storage.errors = {
     setItem: scenario.storage === 'full' ? 'storageFull' : undefined,
-    getMany: scenario.storage === 'unreadable' ? 'unknown' : undefined,
+    getAllKeys: scenario.storage === 'unreadable' ? 'unknown' : undefined,
   };
 }
