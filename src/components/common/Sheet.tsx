@@ -81,8 +81,8 @@ export function Sheet({
       ExtraOverlayComponent={
         <View style={styles.modalFrame} onLayout={() => setModalLayoutCount(count => count + 1)} />
       }
-      containerStyle={[styles.sheet, { paddingTop: modalLayoutCount % 2 }]}
-      indicatorStyle={styles.handle}
+      indicatorStyle={[styles.handle, { marginTop: spacing.sm + (modalLayoutCount % 2) }]}
+      containerStyle={styles.sheet}
     >
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   modalFrame: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
-  handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },
+  handle: { width: 36, height: 4, backgroundColor: colors.outline },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   heading: { gap: spacing.xs + spacing.xxs },
