@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   notice: {
+    // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,7 +18,7 @@ export function CountedThumbnail({ tally }: CountedThumbnailProps): ReactElement
     return null;
   }
   return (
-    <View>
+    <View style={styles.frame}>
       <Thumbnail assetId={tally.coverAssetId} size={THUMBNAIL_SIZE} />
       <View style={styles.count}>
         <AppText variant="micro" maxFontSizeMultiplier={1.3} numberOfLines={1} isCentered>
@@ -30,6 +30,8 @@ export function CountedThumbnail({ tally }: CountedThumbnailProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // In a column, Yoga would limit the count to the thumbnail's width.
+  frame: { flexDirection: 'row' },
   count: {
     position: 'absolute',
     right: -spacing.xs,

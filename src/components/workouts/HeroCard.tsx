@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { padding: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
+  text: { flexGrow: 1, flexBasis: 150 },
   title: { marginTop: spacing.xs, fontVariant: ['tabular-nums'] },
 });
