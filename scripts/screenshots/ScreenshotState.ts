@@ -9,4 +9,6 @@ export interface ScreenshotState {
   params?: ScenarioParams;
   /** Navigates to the state and waits for its content. It runs at every window size. */
   prepare?: (page: Page) => Promise<unknown>;
+  /** A page error whose message contains this text does not fail the capture. */
+  expectedError?: string;
 }

@@ -59,7 +59,8 @@ async function captureState(
   await page.waitForFunction(() => [...document.images].every(image => image.complete));
   await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${state.name}-${deviceName}.png`) });
   await page.close();
-  return errors;
+  const { expectedError } = state;
+  return errors.filter(error => expectedError === undefined || !error.includes(expectedError));
 }
 
 async function captureScreenshots(): Promise<void> {

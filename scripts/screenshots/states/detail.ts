@@ -54,5 +54,4 @@ export const states: ScreenshotState[] = [
   },
   { name: 'viewer-photo', prepare: page => openViewer(page, /^Photo at/, 2) },
   { name: 'viewer-video', prepare: page => openViewer(page, /^Video at/, 0) },
-  { name: 'launch-error', params: { storage: 'unreadable' } },
 ];
