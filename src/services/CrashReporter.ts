@@ -1,4 +1,4 @@
 export interface CrashReporter {
-  /** For errors that reach the error boundary. Never throws. */
+  /** For errors that no screen can show: render errors and failed background work. Never throws. */
   reportError(error: unknown): void;
 }

@@ -18,6 +18,17 @@ export function createNetworkMonitor(
   netInfo.configure({ reachabilityShouldRun: () => false });
   return {
     getNetworkType: async () => getNetworkType(await netInfo.fetch()),
-    subscribe: listener => netInfo.addEventListener(state => listener(getNetworkType(state))),
+    subscribe: listener => {
+      let previousType: NetworkType | null = null;
+      // NetInfo also reports the current state to a new listener, and each change of signal strength.
+      return netInfo.addEventListener(state => {
+        const networkType = getNetworkType(state);
+        const hasChanged = previousType !== null && networkType !== previousType;
+        previousType = networkType;
+        if (hasChanged) {
+          listener(networkType);
+        }
+      });
+    },
   };
 }

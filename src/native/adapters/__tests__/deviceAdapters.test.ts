@@ -27,6 +27,17 @@ it.each([
   expect(await createNetworkMonitor(netInfo).getNetworkType()).toBe(expected);
 });
 
+it('notifies a network listener of changes of type only', () => {
+  const offline = { type: 'none', isConnected: false, details: null };
+  const cellular = { type: 'cellular', isConnected: true, details: null };
+  const addEventListener = handler => [offline, offline, cellular, cellular].forEach(handler);
+  const listener = jest.fn();
+
+  createNetworkMonitor({ configure: jest.fn(), addEventListener }).subscribe(listener);
+
+  expect(listener.mock.calls).toEqual([['cellular']]);
+});
+
 it("turns off NetInfo's reachability requests", () => {
   const configure = jest.fn();
 
