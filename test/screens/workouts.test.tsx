@@ -169,4 +169,18 @@ describe('permissions', () => {
     await pressEnabledButton('Allow');
     expect(await screen.findByText('1 photo to place')).toBeVisible();
   });
+
+  test('a refused location prompt leads to the system settings', async () => {
+    const { services } = await renderApp({
+      ...HIKE,
+      platform: 'android',
+      prepare: ({ mediaLibrary }) => {
+        mediaLibrary.assets.canReadLocations = false;
+        mediaLibrary.promptAnswer.canReadLocations = false;
+      },
+    });
+    await pressEnabledButton('Allow');
+    await pressEnabledButton('Open Settings');
+    expect(services.mediaLibrary.listCalls('openSettings')).toHaveLength(1);
+  });
 });

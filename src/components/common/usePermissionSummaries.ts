@@ -6,6 +6,7 @@ import type { MediaStatus } from '../../services/MediaLibrary';
 import { selectHealthStatus, selectMediaStatus } from '../../store/deviceSlice';
 import { useAppSelector, useServices } from '../../store/hooks';
 import type { ActionDescription } from './StatusView';
+import { useMediaAccessActions } from './useMediaAccessActions';
 import {
   HEALTH_PROVIDER_NAMES,
   usePermissionActions,
@@ -33,9 +34,10 @@ export function usePermissionSummaries(): PermissionSummary[] {
   const health = useAppSelector(selectHealthStatus);
   const media = useAppSelector(selectMediaStatus);
   const actions = usePermissionActions();
+  const { allowLocations } = useMediaAccessActions();
   return [
     { name: HEALTH_PROVIDER_NAMES[provider], icon: HeartPulse, ...describeHealth(health, actions) },
-    { name: 'Photos', icon: Image, ...describeMedia(media, actions) },
+    { name: 'Photos', icon: Image, ...describeMedia(media, actions, allowLocations) },
   ];
 }
 
@@ -78,7 +80,11 @@ function describeHealth(status: HealthStatus, actions: PermissionActions): Permi
   }
 }
 
-function describeMedia(status: MediaStatus, actions: PermissionActions): PermissionState {
+function describeMedia(
+  status: MediaStatus,
+  actions: PermissionActions,
+  allowLocations: ActionDescription,
+): PermissionState {
   const settingsAction = { label: 'Open Settings', onPress: actions.openMediaSettings };
   switch (status.access) {
     case 'notRequested':
@@ -105,7 +111,7 @@ function describeMedia(status: MediaStatus, actions: PermissionActions): Permiss
         : {
             level: 'partial',
             description: 'Photo locations are hidden, so they can’t be fixed.',
-            action: { label: 'Allow', onPress: actions.requestMedia },
+            action: allowLocations,
           };
   }
 }

@@ -5,7 +5,7 @@ import type { TimelineState } from '../../store/mediaQueries';
 import { colors } from '../../theme/colors';
 import { describeError } from '../common/errorMessages';
 import { LoadingView, StatusView } from '../common/StatusView';
-import { useMediaAccessActions } from './useMediaAccessActions';
+import { useMediaAccessActions } from '../common/useMediaAccessActions';
 
 export interface MediaStatusViewProps {
   state: Exclude<TimelineState, { status: 'ready' }>;

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { indexInvalidated, selectMediaIndex } from '../../store/workouts/mediaIndexSlice';
 import { Banner } from '../common/Banner';
 import { describeError } from '../common/errorMessages';
+import { useMediaAccessActions } from '../common/useMediaAccessActions';
 import { usePermissionActions } from '../common/usePermissionActions';
 
 /** The most important reason why media counts are absent or incomplete, if there is one. */
@@ -16,6 +17,7 @@ export function MediaNotice(): ReactElement | null {
   const { access, canReadLocations } = useAppSelector(selectMediaStatus);
   const errorCode = useAppSelector(state => selectMediaIndex(state).errorCode);
   const actions = usePermissionActions();
+  const { allowLocations } = useMediaAccessActions();
   if (access === 'notRequested') {
     return (
       <Banner
@@ -60,7 +62,7 @@ export function MediaNotice(): ReactElement | null {
     <Banner
       icon={MapPinOff}
       message="Pacepin can’t see where your photos were taken, so it can’t find missing locations."
-      action={{ label: 'Allow', onPress: actions.requestMedia }}
+      action={allowLocations}
     />
   );
 }

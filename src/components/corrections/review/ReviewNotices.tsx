@@ -11,8 +11,8 @@ import type { Workout } from '../../../domain/types';
 import { useSelection } from '../../../store/corrections/useSelection';
 import { spacing } from '../../../theme/layout';
 import { Banner } from '../../common/Banner';
+import { useMediaAccessActions } from '../../common/useMediaAccessActions';
 import { InterruptedWritesBanner } from '../InterruptedWritesBanner';
-import { useMediaAccessActions } from '../useMediaAccessActions';
 import { ClockHintBanner } from './ClockHintBanner';
 
 export interface ReviewNoticesProps {

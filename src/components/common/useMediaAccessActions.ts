@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { selectMediaStatus } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import type { ActionDescription } from '../common/StatusView';
-import { usePermissionActions } from '../common/usePermissionActions';
+import type { ActionDescription } from './StatusView';
+import { usePermissionActions } from './usePermissionActions';
 
 export interface MediaAccessActions {
   allowAccess: ActionDescription;
