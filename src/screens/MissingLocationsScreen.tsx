@@ -59,7 +59,7 @@ export function MissingLocationsScreen({
               label={`Review ${formatCount(tallies.length, 'workout')}`}
               onPress={() => startReview(0)}
             />
-            <AppText variant="caption" color={colors.muted} isCentered>
+            <AppText variant="caption" color={colors.muted} maxFontSizeMultiplier={1.4} isCentered>
               Nothing changes until you confirm.
             </AppText>
           </ScreenFooter>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeroScrollView } from '../components/common/HeroScrollView';
 import { RouteArtwork } from '../components/common/RouteArtwork';
 import { useIsWideWindow } from '../components/common/useIsWideWindow';
 import { OnboardingFooter, OnboardingSteps } from '../components/onboarding/OnboardingSteps';
@@ -34,13 +35,13 @@ export function OnboardingScreen(): ReactElement {
   }
   return (
     <View style={[styles.page, { paddingBottom }]}>
-      <ScrollView contentContainerStyle={styles.growing}>
+      <HeroScrollView>
         <RouteArtwork
           {...artworkProps}
           style={[styles.growing, { minHeight: top + MIN_ARTWORK_HEIGHT }]}
         />
         <OnboardingSteps />
-      </ScrollView>
+      </HeroScrollView>
       <OnboardingFooter />
     </View>
   );

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
+import { HeroScrollView } from '../common/HeroScrollView';
 import { IconButton } from '../common/IconButton';
 import { RouteArtwork } from '../common/RouteArtwork';
 import { useIsWideWindow } from '../common/useIsWideWindow';
@@ -71,7 +72,7 @@ function ArtworkPane({ children, ...sideInsets }: ArtworkPaneProps): ReactElemen
   const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = Math.max(bottom, spacing.sm);
   return (
-    <ScrollView bounces={false} style={styles.pane} contentContainerStyle={styles.growing}>
+    <HeroScrollView bounces={false}>
       <RouteArtwork
         routeColor={colors.pro}
         topInset={top}
@@ -80,7 +81,7 @@ function ArtworkPane({ children, ...sideInsets }: ArtworkPaneProps): ReactElemen
       <View style={[sideInsets, { paddingBottom }]}>
         <View style={styles.column}>{children}</View>
       </View>
-    </ScrollView>
+    </HeroScrollView>
   );
 }
 

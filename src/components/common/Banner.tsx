@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors, withOpacity } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { ActionDescription } from './StatusView';
+
+/** The width that the text keeps beside the action, at a font scale of 1. */
+const MIN_NOTICE_WIDTH = 180;
 
 export interface BannerProps {
   icon: LucideIcon;
@@ -23,9 +26,10 @@ export function Banner({
   tone = 'info',
   action,
 }: BannerProps): ReactElement {
+  const flexBasis = MIN_NOTICE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.banner, { backgroundColor: withOpacity(colors[tone]) }]}>
-      <View style={styles.notice}>
+      <View style={[styles.notice, { flexBasis }]}>
         <Icon size={20} color={colors[tone]} />
         <View style={styles.text}>
           {title !== undefined && <AppText variant="label">{title}</AppText>}
@@ -53,7 +57,6 @@ const styles = StyleSheet.create({
   notice: {
     // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
     flexGrow: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -16,6 +16,9 @@ const VARIANTS = {
   proLink: { fill: colors.transparent, content: colors.pro },
 } as const;
 
+/** A `block` label starts larger, and its button often takes its height from a scrolling list. */
+const MAX_FONT_SCALES = { block: 1.6, pill: 2, inline: 2 };
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonProps {
@@ -62,6 +65,7 @@ export function Button({
       <AppText
         variant={size === 'block' ? 'heading' : 'label'}
         color={content}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
         isCentered
         style={styles.label}
       >

@@ -40,6 +40,7 @@ export function SegmentedControl<Value extends string>({
           <AppText
             variant="captionStrong"
             color={option.value === value ? colors.title : colors.muted}
+            maxFontSizeMultiplier={1.3}
             isCentered
           >
             {option.label}
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
   },
   thumbFrame: { position: 'absolute', top: 0, bottom: 0, padding: spacing.xs },
   thumb: { flex: 1, borderRadius: radii.control - spacing.xs, backgroundColor: colors.control },
-  segment: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.sm },
+  segment: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', padding: spacing.xs },
 });

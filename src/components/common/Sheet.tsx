@@ -108,7 +108,17 @@ const styles = StyleSheet.create({
   modalFrame: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   handle: { width: 36, height: 4, backgroundColor: colors.outline },
   scroll: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  content: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   heading: { gap: spacing.xs + spacing.xxs },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, withOpacity } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
@@ -9,6 +9,8 @@ import { useSvgId } from '../common/useSvgId';
 
 /** In a narrower card, an action leaves no room for the message. */
 const MIN_FULL_WIDTH = 320;
+/** The width that the text keeps beside the action, at a font scale of 1. */
+const MIN_TEXT_WIDTH = 150;
 
 export interface HeroCardProps {
   eyebrow: string;
@@ -21,7 +23,9 @@ export interface HeroCardProps {
 export function HeroCard({ eyebrow, title, message, action }: HeroCardProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const gradientId = useSvgId();
-  const isCompact = action !== undefined && size !== null && size.width < MIN_FULL_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isCompact =
+    action !== undefined && size !== null && size.width / fontScale < MIN_FULL_WIDTH;
   return (
     <View onLayout={handleLayout} style={[styles.card, isCompact && styles.compact]}>
       {size && (
@@ -37,7 +41,7 @@ export function HeroCard({ eyebrow, title, message, action }: HeroCardProps): Re
           </Svg>
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="eyebrow" color={colors.action}>
           {eyebrow}
         </AppText>
@@ -70,6 +74,6 @@ const styles = StyleSheet.create({
   },
   compact: { padding: spacing.md },
   // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
-  text: { flexGrow: 1, flexBasis: 150 },
+  text: { flexGrow: 1 },
   title: { marginTop: spacing.xs, fontVariant: ['tabular-nums'] },
 });

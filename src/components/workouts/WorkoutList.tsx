@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../domain/format/text';
 import type { WorkoutFilter } from '../../domain/workouts/filter';
@@ -32,10 +32,18 @@ export interface WorkoutListProps {
   onSelectWorkout: (workoutId: string) => void;
 }
 
-/** A filter control responds first, and the rows follow in an interruptible render. */
+/**
+ * A filter control responds first, and the rows follow a frame later. `useDeferredValue` is unsafe
+ * here: FlashList drops layouts during render, and throws if a row's `onLayout` precedes the commit.
+ */
 export function WorkoutList(props: WorkoutListProps): ReactElement {
-  const filter = useDeferredValue(useAppSelector(selectFilter));
-  return <FilteredList {...props} filter={filter} />;
+  const filter = useAppSelector(selectFilter);
+  const [appliedFilter, setAppliedFilter] = useState(filter);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setAppliedFilter(filter));
+    return () => cancelAnimationFrame(frameId);
+  }, [filter]);
+  return <FilteredList {...props} filter={appliedFilter} />;
 }
 
 const FilteredList = memo(function FilteredFlashList({
@@ -103,7 +111,8 @@ const FilteredList = memo(function FilteredFlashList({
 
 function EmptyList(): ReactElement {
   const status = useEmptyListStatus();
-  const paddingTop = Math.max(useWindowDimensions().height - STATUS_RESERVED_HEIGHT, 0) / 2;
+  const { height, fontScale } = useWindowDimensions();
+  const paddingTop = Math.max(height - STATUS_RESERVED_HEIGHT * fontScale, 0) / 2;
   return status ? (
     <View style={{ paddingTop }}>
       <StatusContent {...status} />
