@@ -8,14 +8,23 @@ import { clampNumber } from '../domain/math';
 import { WorkoutsScreen } from '../screens/WorkoutsScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectOpenWorkoutId, workoutSelected } from '../store/selectionSlice';
-import { selectWorkoutById, selectWorkouts } from '../store/workouts/workoutsSlice';
+import {
+  selectHasWorkouts,
+  selectLoadState,
+  selectWorkoutById,
+  selectWorkouts,
+} from '../store/workouts/workoutsSlice';
 import { colors } from '../theme/colors';
 
 /** The list alone, or in a wide window the list beside the open workout, at first the newest. */
 export function WorkoutsTab(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isSplit = useIsWideWindow();
+  // An empty, denied or failed list has no workout to open, so its status takes both panes.
+  const canOpenWorkout = useAppSelector(
+    state => selectHasWorkouts(state) || selectLoadState(state).status === 'loading',
+  );
+  const isSplit = useIsWideWindow() && canOpenWorkout;
   const insets = useSafeAreaInsets();
   const listWidth = insets.left + clampNumber(useWindowDimensions().width * 0.33, 320, 400);
   const listInsets = useMemo(() => (isSplit ? { ...insets, right: 0 } : insets), [isSplit, insets]);

@@ -33,20 +33,23 @@ export function SelectionBar({ items }: SelectionBarProps): ReactElement {
         variant="eyebrow"
         color={colors.muted}
         accessibilityLiveRegion="polite"
+        maxFontSizeMultiplier={1.3}
         style={styles.count}
       >
         {formatInteger(checkedItems.length)} selected
       </AppText>
-      <TextAction
-        label="Select missing"
-        isDisabled={isWriting || !items.some(isMissingAndCertain)}
-        onPress={() => replaceSelection(items.filter(isMissingAndCertain))}
-      />
-      <TextAction
-        label={isEveryItemChecked ? 'Clear all' : 'Select all'}
-        isDisabled={isWriting || items.length === 0}
-        onPress={() => replaceSelection(isEveryItemChecked ? [] : items)}
-      />
+      <View style={styles.actions}>
+        <TextAction
+          label="Select missing"
+          isDisabled={isWriting || !items.some(isMissingAndCertain)}
+          onPress={() => replaceSelection(items.filter(isMissingAndCertain))}
+        />
+        <TextAction
+          label={isEveryItemChecked ? 'Clear all' : 'Select all'}
+          isDisabled={isWriting || items.length === 0}
+          onPress={() => replaceSelection(isEveryItemChecked ? [] : items)}
+        />
+      </View>
     </View>
   );
 }
@@ -65,7 +68,7 @@ function TextAction({ label, isDisabled, onPress }: TextActionProps): ReactEleme
       onPress={onPress}
       style={[styles.action, isDisabled && styles.disabled]}
     >
-      <AppText variant="captionStrong" color={colors.action} maxFontSizeMultiplier={1.5}>
+      <AppText variant="captionStrong" color={colors.action} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </Touchable>
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
+  actions: { flexDirection: 'row', gap: spacing.lg },
   count: { flexGrow: 1 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
