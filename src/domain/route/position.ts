@@ -3,7 +3,7 @@ import { clampNumber, findFloorIndex, interpolateNumber } from '../math';
 import type { Coordinate } from '../types';
 import type { RouteTrack } from './track';
 
-const MAX_CERTAIN_ERROR_M = 50;
+export const MAX_CERTAIN_ERROR_M = 50;
 /** Points closer than this on both sides of a gap mean that the athlete stood still. */
 const MAX_STATIONARY_DISTANCE_M = 25;
 

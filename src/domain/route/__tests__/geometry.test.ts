@@ -72,6 +72,22 @@ describe('trimRouteEnds', () => {
     expect(trimRouteEnds(routeA).pointCount).toBe(721 - 2 * 18);
   });
 
+  test.each([
+    ['stale fixes before the start', [9.99, 9.99], '07:59:00', 5, 10],
+    ['stale fixes after the end', [10.08, 10.08], '10:01:00', 5, 10.072],
+    ['inaccurate fixes that converge on the start', [9.998, 9.999], '07:59:00', 300, 10],
+  ])('hides the true end despite %s', (_name, lats, clockTime, hAccM, trueLat) => {
+    const fixes = lats.map((lat, index) => {
+      const t = new Date(Date.parse(toIsoTime(clockTime)) + index * 10_000).toISOString();
+      return buildRoutePoint({ t, lat, hAccM });
+    });
+    const trimmed = trimRouteEnds(buildRouteTrack([...fixes, ...buildRouteA()]));
+    const distancesM = Array.from(trimmed.lats, lat =>
+      computeDistanceM({ lat, lon: 20 }, { lat: trueLat, lon: 20 }),
+    );
+    expect(Math.min(...distancesM)).toBeGreaterThanOrEqual(200);
+  });
+
   test('leaves nothing of a short route', () => {
     expect(trimRouteEnds(buildRouteTrack(buildRouteA().slice(0, 30)))).toBeNull();
   });
