@@ -57,6 +57,17 @@ describe('metrics', () => {
     await openDetail({ platform: 'android' });
     expect(await screen.findByLabelText('Distance: 8.01 km')).toBeOnTheScreen();
   });
+
+  test('can be retried after a failed load', async () => {
+    const { services } = await openDetail({
+      platform: 'android',
+      prepare: fakes => (fakes.healthSource.errors.getTotals = 'rateLimited'),
+    });
+    await screen.findByText('Couldn’t load this workout’s totals');
+    delete services.healthSource.errors.getTotals;
+    await pressButton('Try again');
+    expect(await screen.findByLabelText('Distance: 8.01 km')).toBeOnTheScreen();
+  });
 });
 
 describe('route', () => {

@@ -13,6 +13,7 @@ import { useTimeline } from '../../store/mediaQueries';
 import { useWorkoutRoute } from '../../store/useWorkoutRoute';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { TotalsNotice } from '../common/TotalsNotice';
 import { useLayoutSize } from '../common/useLayoutSize';
 import { DetailActions } from './DetailActions';
 import { DetailCharts } from './DetailCharts';
@@ -83,6 +84,7 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
         />
         <View style={styles.sections}>
           <DetailSummary workout={workout} track={track} isWide={isWide} />
+          <TotalsNotice workoutId={workout.id} />
           <TimelineSection {...timelineProps} />
           <DetailCharts workout={workout} track={track} timeline={timeline} />
         </View>
