@@ -2,7 +2,7 @@ import type { MediaSummary } from '../../src/domain/types';
 import type { MediaAccess } from '../../src/services/MediaLibrary';
 import { ServiceError } from '../../src/services/ServiceError';
 import { Emitter } from '../support/Emitter';
-import { createArrayCatalog, type AssetCatalog, type FakeAsset } from './FakeAsset';
+import type { AssetCatalog, FakeAsset } from './FakeAsset';
 
 /** The library's items, the edits made to them, and the permissions that hide them. */
 export class AssetStore {
@@ -15,17 +15,9 @@ export class AssetStore {
   edits = new Map<string, Partial<FakeAsset>>();
   readonly changes = new Emitter();
 
-  private readonly catalogs: AssetCatalog[];
   private readonly deletedAssetIds = new Set<string>();
 
-  constructor(catalog: AssetCatalog) {
-    this.catalogs = [catalog];
-  }
-
-  addAssets(assets: FakeAsset[]): void {
-    this.catalogs.push(createArrayCatalog(assets));
-    this.changes.emit();
-  }
+  constructor(private readonly catalog: AssetCatalog) {}
 
   deleteAsset(assetId: string): void {
     this.deletedAssetIds.add(assetId);
@@ -39,7 +31,7 @@ export class AssetStore {
 
   /** The stored item, whatever the permissions. */
   findStoredAsset(assetId: string): FakeAsset | undefined {
-    const asset = this.catalogs.map(catalog => catalog.findAsset(assetId)).find(Boolean);
+    const asset = this.catalog.findAsset(assetId);
     return asset && !this.deletedAssetIds.has(assetId)
       ? { ...asset, ...this.edits.get(assetId) }
       : undefined;
@@ -64,8 +56,8 @@ export class AssetStore {
 
   listVisibleSummaries(startMs: number, endMs: number): MediaSummary[] {
     this.assertAccess();
-    return this.catalogs
-      .flatMap(catalog => catalog.listSummaries(startMs, endMs))
+    return this.catalog
+      .listSummaries(startMs, endMs)
       .filter(asset => this.isVisible(asset.assetId));
   }
 

@@ -5,16 +5,13 @@ import {
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../components/common/useIsShortWindow';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
 import { typography } from '../theme/typography';
 import { WorkoutsTab } from './WorkoutsTab';
-
-/** A phone in landscape, where labels sit beside their icons. */
-const SHORT_WINDOW_HEIGHT = 500;
 
 const Tabs = createBottomTabNavigator<{ Workouts: undefined; Settings: undefined }>();
 
@@ -29,7 +26,7 @@ const SETTINGS_OPTIONS: BottomTabNavigationOptions = {
 };
 
 export function MainTabs(): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const height =
     (isShortWindow ? sizes.touchTarget + spacing.xs : sizes.tabBar) + useSafeAreaInsets().bottom;
   return (

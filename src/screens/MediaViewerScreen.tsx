@@ -8,7 +8,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../components/common/Scr
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { useLayoutSize } from '../components/common/useLayoutSize';
 import { WorkoutLoader } from '../components/common/WorkoutLoader';
-import { TimelinePlaceholder } from '../components/detail/TimelineSection';
+import { TimelinePlaceholder } from '../components/detail/TimelinePlaceholder';
 import { useEntryLabels } from '../components/detail/useEntryLabels';
 import { useTimelineSelection } from '../components/detail/useTimelineSelection';
 import { ViewerPager } from '../components/viewer/ViewerPager';

@@ -28,6 +28,8 @@ export const sizes = {
   sheetMaxWidth: 520,
   /** Windows at least this wide lay out two panes. */
   wideBreakpoint: 700,
+  /** Shorter windows get a one-line tab header and a lower tab bar. */
+  shortBreakpoint: 500,
 } as const;
 
 export const PRESSED_OPACITY = 0.7;

@@ -49,14 +49,7 @@ export function AlbumRow({ album, isLinked, onPress }: AlbumRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
-  },
+  row: { ...cardStyles.listRow, padding: spacing.sm, paddingRight: spacing.lg },
   linked: { borderColor: colors.action },
   text: { flex: 1, gap: spacing.xxs },
 });

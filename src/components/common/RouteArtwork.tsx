@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import artwork from '../../../assets/routeArtwork.json';
@@ -26,19 +26,16 @@ export interface RouteArtworkProps {
   topInset?: number;
   /** Up to three SVG elements, each drawn with its origin on the route. */
   pins?: ReactElement[];
-  /** Drawn above the artwork, such as a close button. */
-  children?: ReactNode;
 }
 
 /** A decorative topographic map with an invented route. */
-export function RouteArtwork({ style, children, ...options }: RouteArtworkProps): ReactElement {
+export function RouteArtwork({ style, ...options }: RouteArtworkProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   return (
     <View onLayout={handleLayout} style={[styles.frame, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {size && <ArtworkSvg {...options} size={size} />}
       </View>
-      {children}
     </View>
   );
 }
@@ -49,7 +46,7 @@ function ArtworkSvg({
   fadeEdge = 'bottom',
   topInset = 0,
   pins = [],
-}: Omit<RouteArtworkProps, 'style' | 'children'> & { size: Size }): ReactElement {
+}: Omit<RouteArtworkProps, 'style'> & { size: Size }): ReactElement {
   const fadeId = useSvgId();
   const clearance = pins.length > 0 ? PIN_CLEARANCE : 0;
   const routeScale = clampNumber(

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AppText } from './AppText';
-
-/** A shorter window, such as a phone in landscape, gets a one-line header. */
-const MIN_FULL_WINDOW_HEIGHT = 500;
+import { useIsShortWindow } from './useIsShortWindow';
 
 export interface TabHeaderProps {
   title: string;
@@ -14,7 +12,7 @@ export interface TabHeaderProps {
 
 /** The large title above a tab's scrolling content. */
 export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <View style={[styles.header, isCompact && styles.compact]}>
       <View style={styles.titles}>

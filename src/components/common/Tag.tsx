@@ -9,8 +9,8 @@ export interface TagProps {
   label: string;
   color?: string;
   icon?: LucideIcon;
-  /** `solid` is for counts; `floating` is legible over a photo or a map. */
-  appearance?: 'tinted' | 'solid' | 'floating';
+  /** `floating` is legible over a photo or a map. */
+  appearance?: 'tinted' | 'floating';
 }
 
 /** A status pill. It is not a control. */
@@ -20,12 +20,11 @@ export function Tag({
   icon: Icon,
   appearance = 'tinted',
 }: TagProps): ReactElement {
-  const fills = { tinted: withOpacity(color), solid: color, floating: colors.floatingControl };
-  const contentColor = appearance === 'solid' ? colors.actionLabel : color;
+  const fills = { tinted: withOpacity(color), floating: colors.floatingControl };
   return (
     <View style={[styles.tag, { backgroundColor: fills[appearance] }]}>
-      {Icon && <Icon size={14} color={contentColor} />}
-      <AppText variant="micro" color={contentColor} style={styles.label}>
+      {Icon && <Icon size={14} color={color} />}
+      <AppText variant="micro" color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

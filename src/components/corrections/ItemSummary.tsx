@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCoordinate } from '../../domain/format/text';
+import { formatCoordinate, formatItemName } from '../../domain/format/text';
 import type { Coordinate, MediaType } from '../../domain/types';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -29,10 +29,6 @@ export interface ItemSummaryProps extends ItemDescription {
 /** "Now: 43.1712, −4.8231". */
 export function createLocationLine(label: string, location: Coordinate | null): ColoredText {
   return { text: `${label}: ${location ? formatCoordinate(location) : 'no location'}` };
-}
-
-export function formatItemName(type: MediaType, time: string): string {
-  return `${type === 'video' ? 'Video' : 'Photo'} at ${time}`;
 }
 
 export function formatItemLabel({ type, time, tags, lines }: ItemSummaryProps): string {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { formatClockTime, toWorkoutTime } from '../../domain/format/dates';
 import { formatDistance, formatQuantity } from '../../domain/format/quantities';
+import { formatItemName } from '../../domain/format/text';
 import type { RouteTrack } from '../../domain/route/track';
 import { createDistanceReader } from '../../domain/route/workoutDistance';
 import type { TimelineEntry } from '../../domain/timeline';
@@ -32,8 +33,7 @@ export function useEntryLabels(workout: Workout, track: RouteTrack | null): Entr
       );
     };
     return {
-      formatName: entry =>
-        `${entry.item.type === 'video' ? 'Video' : 'Photo'} at ${formatTime(entry)}`,
+      formatName: entry => formatItemName(entry.item.type, formatTime(entry)),
       formatCaption: entry =>
         [formatTime(entry), formatProgress(entry)].filter(Boolean).join(' · '),
     };

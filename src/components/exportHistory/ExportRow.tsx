@@ -7,12 +7,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ExportRecord } from '../../domain/exportHistory/exportRecord';
-import {
-  formatClockTime,
-  formatDate,
-  formatWorkoutTitle,
-  toWorkoutTime,
-} from '../../domain/format/dates';
+import { formatClockTime, formatDatedWorkoutTitle } from '../../domain/format/dates';
 import { formatBytes } from '../../domain/format/text';
 import { selectCanReadMedia, selectLocale } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -60,7 +55,7 @@ export function ExportRow({ record }: ExportRowProps): ReactElement {
       <View style={styles.text}>
         <AppText variant="label">{KINDS[kind].label}</AppText>
         <AppText variant="caption" color={colors.body}>
-          {`${formatWorkoutTitle(workout)} · ${formatDate(toWorkoutTime(workout))}`}
+          {formatDatedWorkoutTitle(workout)}
         </AppText>
         <AppText variant="caption" color={colors.muted}>
           {`${kind === 'gpx' ? 'Shared' : 'Saved'} ${timeText} · ${formatBytes(record.bytes)}`}
@@ -72,12 +67,6 @@ export function ExportRow({ record }: ExportRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-  },
+  row: { ...cardStyles.listRow, padding: spacing.md },
   text: { flex: 1 },
 });

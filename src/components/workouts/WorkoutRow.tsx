@@ -88,14 +88,7 @@ export const WorkoutRow = memo(function WorkoutRowCard({
 
 /** Shared with the rows that have the same shape. */
 export const rowStyles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.sm + spacing.xxs,
-    paddingRight: spacing.md,
-  },
+  row: { ...cardStyles.listRow, padding: spacing.sm + spacing.xxs, paddingRight: spacing.md },
   text: { flex: 1 },
 });
 

@@ -22,6 +22,13 @@ export function formatWorkoutTitle(workout: WorkoutZone & Pick<Workout, 'activit
   return `${getDayPeriod(toWorkoutTime(workout).hour())} ${ACTIVITIES[workout.activityType].noun}`;
 }
 
+/** "Morning hike · Sun 20 Sep". */
+export function formatDatedWorkoutTitle(
+  workout: WorkoutZone & Pick<Workout, 'activityType'>,
+): string {
+  return `${formatWorkoutTitle(workout)} · ${formatDate(toWorkoutTime(workout))}`;
+}
+
 function getDayPeriod(hour: number): string {
   if (hour < 4 || hour >= 22) {
     return 'Night';

@@ -1,4 +1,4 @@
-import type { Coordinate, MediaSummary } from '../types';
+import type { Coordinate, MediaSummary, MediaType } from '../types';
 import { formatInteger } from './quantities';
 
 /** "1 workout", "1,200 workouts". */
@@ -14,6 +14,11 @@ export function formatMediaCount(items: Pick<MediaSummary, 'type'>[]): string {
     return `${formatInteger(items.length)} photos and videos`;
   }
   return formatCount(items.length, hasVideo ? 'video' : 'photo');
+}
+
+/** "Photo at 10:31". */
+export function formatItemName(type: MediaType, time: string): string {
+  return `${type === 'video' ? 'Video' : 'Photo'} at ${time}`;
 }
 
 export function formatCoordinate({ lat, lon }: Coordinate): string {

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatItemName } from '../../../domain/format/text';
 import { clampNumber } from '../../../domain/math';
 import type { TimelineEntry } from '../../../domain/timeline';
 import type { Workout } from '../../../domain/types';
@@ -10,7 +11,6 @@ import { AppSlider } from '../../common/AppSlider';
 import { AppText } from '../../common/AppText';
 import { Touchable } from '../../common/Touchable';
 import { Thumbnail } from '../../media/Thumbnail';
-import { formatItemName } from '../ItemSummary';
 import { useTimeFormatter } from '../useTimeFormatter';
 
 const THUMBNAIL_SIZE = 56;

@@ -5,12 +5,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BatchSummary } from '../../../domain/corrections/journal';
-import {
-  formatClockTime,
-  formatDate,
-  formatWorkoutTitle,
-  toWorkoutTime,
-} from '../../../domain/format/dates';
+import { formatClockTime, formatDate, formatDatedWorkoutTitle } from '../../../domain/format/dates';
 import { formatInteger } from '../../../domain/format/quantities';
 import { formatCount } from '../../../domain/format/text';
 import { selectIsWriting } from '../../../store/corrections/correctionsSlice';
@@ -39,7 +34,7 @@ export function BatchCard({ batch, isExpanded, onToggle, onUndo }: BatchCardProp
   const isWriting = useAppSelector(selectIsWriting);
   const { workout, entryCount, undoneCount } = batch;
   const createdAt = moment(batch.createdAt);
-  const title = `${formatWorkoutTitle(workout)} · ${formatDate(toWorkoutTime(workout))}`;
+  const title = formatDatedWorkoutTitle(workout);
   const caption = [
     `${formatCount(entryCount, 'location')} changed ${formatDate(createdAt)}`,
     formatClockTime(createdAt, uses24HourClock),

@@ -6,18 +6,14 @@ import {
   type CorrectionBatch,
   type JournalEntry,
 } from '../../../domain/corrections/journal';
+import { formatItemName } from '../../../domain/format/text';
 import { selectIsWriting, selectUndoOutcome } from '../../../store/corrections/correctionsSlice';
 import type { ItemOutcome } from '../../../store/corrections/writeTypes';
 import { useAppSelector } from '../../../store/hooks';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { IconButton } from '../../common/IconButton';
-import {
-  ItemSummary,
-  createLocationLine,
-  formatItemName,
-  type ItemDescription,
-} from '../ItemSummary';
+import { ItemSummary, createLocationLine, type ItemDescription } from '../ItemSummary';
 import { useTimeFormatter } from '../useTimeFormatter';
 import { SKIP_DESCRIPTIONS, describeWriteError } from '../writeMessages';
 

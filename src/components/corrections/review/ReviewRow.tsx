@@ -75,10 +75,7 @@ export const ReviewRow = memo(function ReviewRowView({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
+    ...cardStyles.listRow,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
   },

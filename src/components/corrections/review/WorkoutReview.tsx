@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, type ReactElement } from 'react';
-import { formatDate, formatWorkoutTitle, toWorkoutTime } from '../../../domain/format/dates';
+import { formatDatedWorkoutTitle } from '../../../domain/format/dates';
 import { reviewClosed } from '../../../store/corrections/correctionsSlice';
 import { useAppDispatch } from '../../../store/hooks';
 import { useTimeline } from '../../../store/mediaQueries';
@@ -40,7 +40,7 @@ function RoutedReview({ workout, track }: RoutedWorkout): ReactElement {
     <Screen>
       <ScreenHeader
         title={TITLE}
-        subtitle={`${formatWorkoutTitle(workout)} · ${formatDate(toWorkoutTime(workout))}`}
+        subtitle={formatDatedWorkoutTitle(workout)}
         trailing={
           <IconButton
             icon={Clock}
