@@ -16,7 +16,7 @@ import { MediaNotice } from '../components/workouts/MediaNotice';
 import { MissingLocationsRow } from '../components/workouts/MissingLocationsRow';
 import { useMediaIndexing } from '../components/workouts/useMediaIndexing';
 import { formatCount } from '../domain/format/text';
-import { formatPlaceableCount } from '../domain/workouts/mediaTally';
+import { formatMissingCount } from '../domain/workouts/mediaTally';
 import type { ScreenPropsOf } from '../navigation/types';
 import { useAppSelector } from '../store/hooks';
 import {
@@ -42,7 +42,7 @@ export function MissingLocationsScreen({
     <Screen>
       <ScreenHeader title="Missing locations" />
       {tallies.length === 0 ? (
-        <EmptyReview onDone={navigation.goBack} />
+        <EmptyListStatus onDone={navigation.goBack} />
       ) : (
         <>
           <FlashList
@@ -76,7 +76,7 @@ function ReviewSummary(): ReactElement {
     <View style={styles.summary}>
       <HeroCard
         eyebrow="Your library"
-        title={formatPlaceableCount(items)}
+        title={formatMissingCount(items)}
         message="Taken during a workout, but saved without a location. Go through them one workout at a time."
       />
       <LoadFailureNotice />
@@ -88,7 +88,7 @@ function ReviewSummary(): ReactElement {
   );
 }
 
-function EmptyReview({ onDone }: { onDone: () => void }): ReactElement {
+function EmptyListStatus({ onDone }: { onDone: () => void }): ReactElement {
   const isCounting = useAppSelector(selectIsCountingMissing);
   const hasCheckedAll = useAppSelector(selectHasCheckedAllMedia);
   if (isCounting) {

@@ -1,5 +1,5 @@
 /** Native modules reject with these strings as the error's `code`. */
-export const SERVICE_ERROR_CODES = [
+const SERVICE_ERROR_CODES = [
   'unavailable',
   'permissionDenied',
   'deviceLocked',

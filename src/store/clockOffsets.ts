@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { ClockOffset } from '../domain/types';
 import type { RecordFormat } from './persistence/recordFormat';
-import { selectRecords, updateRecord } from './persistence/records';
+import { selectRecords, updateRecord, type Records } from './persistence/records';
 import type { AppThunk, RootState } from './types';
 
 const NO_OFFSETS: ClockOffset[] = [];
@@ -15,8 +15,12 @@ export const clockOffsetsFormat: RecordFormat<ClockOffset[]> = {
   migrations: [],
 };
 
+export function selectOffsetsByWorkoutId(state: RootState): Records<ClockOffset[]> {
+  return selectRecords(state, clockOffsetsFormat);
+}
+
 export function selectClockOffsets(state: RootState, workoutId: string): ClockOffset[] {
-  return selectRecords(state, clockOffsetsFormat)[workoutId] ?? NO_OFFSETS;
+  return selectOffsetsByWorkoutId(state)[workoutId] ?? NO_OFFSETS;
 }
 
 export function saveClockOffsets(workoutId: string, offsets: ClockOffset[]): AppThunk {

@@ -10,7 +10,7 @@ import { selectCanReadMedia } from './deviceSlice';
 import { useAppSelector } from './hooks';
 
 /** Loads the details of a workout's matched items, with `offsets` applied to their times. */
-export async function loadMatchedItems(
+async function loadMatchedItems(
   mediaLibrary: MediaLibrary,
   workout: Workout,
   offsets: ClockOffset[],

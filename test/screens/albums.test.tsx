@@ -30,7 +30,7 @@ async function openAlbumPicker(options = {}) {
   return { ...app.services, reopenWorkout, readLinks };
 }
 
-async function pickAlps() {
+async function pickAlpsAlbum() {
   fireEvent.press(await screen.findByRole('radio', { name: /^Alps/ }));
   await flushUpdates();
 }
@@ -42,7 +42,7 @@ async function createAlbum() {
 
 test('a picked album stays linked after a restart', async () => {
   const { reopenWorkout } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   await reopenWorkout();
   await pressEnabledButton('Album linked');
   expect(await screen.findByRole('radio', { name: /^Alps/ })).toBeChecked();
@@ -62,7 +62,7 @@ test('a double tap creates one album, named after the workout’s date', async (
 
 test('unlinking keeps the album', async () => {
   const { mediaLibrary, readLinks } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   await pressEnabledButton('Unlink');
   await screen.findByText(/^Unlinked/);
   expect(readLinks()).toEqual([]);
@@ -98,7 +98,7 @@ test('Android does not offer to add items', async () => {
 
 test('a deleted album clears the link and says so', async () => {
   const { mediaLibrary, reopenWorkout, readLinks } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   mediaLibrary.albums.records = [];
   await reopenWorkout();
   expect(await screen.findByText(/“Alps” was deleted/)).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test('a deleted album clears the link and says so', async () => {
 
 test('a renamed album stays linked under its new title', async () => {
   const { mediaLibrary, reopenWorkout, readLinks } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   mediaLibrary.albums.records[0].title = 'Dolomites';
   await reopenWorkout();
   expect(readLinks()).toMatchObject([{ albumId: 'alps', albumTitle: 'Dolomites' }]);
@@ -115,7 +115,7 @@ test('a renamed album stays linked under its new title', async () => {
 
 test('limited access keeps the link and explains that albums need full access', async () => {
   const { mediaLibrary, reopenWorkout, readLinks } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   mediaLibrary.assets.access = 'limited';
   await reopenWorkout();
   await pressEnabledButton('Album linked');
@@ -125,7 +125,7 @@ test('limited access keeps the link and explains that albums need full access', 
 
 test('a failed album query keeps the link', async () => {
   const { mediaLibrary, reopenWorkout, readLinks } = await openAlbumPicker();
-  await pickAlps();
+  await pickAlpsAlbum();
   mediaLibrary.errors.listAlbums = 'unknown';
   await reopenWorkout();
   await screen.findByText('Couldn’t check the linked album.');
@@ -158,7 +158,7 @@ test('a failed album list offers a retry', async () => {
 test('a link that cannot be stored is reported', async () => {
   const { storage } = await openAlbumPicker();
   storage.errors.setItem = 'storageFull';
-  await pickAlps();
+  await pickAlpsAlbum();
   expect(await screen.findByText(/Couldn’t link the album.*out of storage/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Alps/ })).not.toBeChecked();
 });

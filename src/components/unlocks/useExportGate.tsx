@@ -12,7 +12,7 @@ export interface ExportGate {
   unlockSheet: ReactElement | null;
 }
 
-interface ExportRequest {
+interface GateRequest {
   onAllowed: () => void;
   isPaywallRequested: boolean;
 }
@@ -22,7 +22,7 @@ export function useExportGate(workout: Workout): ExportGate {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isAllowed = useAppSelector(state => selectIsExportAllowed(state, workout));
-  const [request, setRequest] = useState<ExportRequest | null>(null);
+  const [request, setRequest] = useState<GateRequest | null>(null);
   const paywallCloseHandlerRef = useRef<(() => void) | null>(null);
 
   useFocusEffect(
@@ -45,7 +45,7 @@ export function useExportGate(workout: Workout): ExportGate {
     }
   };
 
-  const handleSheetClosed = ({ onAllowed, isPaywallRequested }: ExportRequest): void => {
+  const handleSheetClosed = ({ onAllowed, isPaywallRequested }: GateRequest): void => {
     const continueIfAllowed = (): void => (isAllowedNow() ? onAllowed() : undefined);
     setRequest(null);
     if (isPaywallRequested) {

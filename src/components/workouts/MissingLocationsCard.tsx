@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatPlaceableCount } from '../../domain/workouts/mediaTally';
+import { formatMissingCount } from '../../domain/workouts/mediaTally';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectIsCountingMissing,
@@ -20,7 +20,7 @@ export function MissingLocationsCard(): ReactElement | null {
   return (
     <HeroCard
       eyebrow="Missing locations"
-      title={formatPlaceableCount(items)}
+      title={formatMissingCount(items)}
       message={isCounting ? 'Still checking your library…' : 'Your routes know where you were.'}
       action={
         <Button

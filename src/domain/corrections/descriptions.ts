@@ -11,7 +11,7 @@ const RESTRICTION_DESCRIPTIONS: Record<LocationRestriction, string> = {
 };
 
 /** "1 h 3 min 20 s", without the parts that are zero. The sign is dropped. */
-export function formatTimeSpan(spanS: number): string {
+function formatTimeSpan(spanS: number): string {
   const totalS = Math.round(Math.abs(spanS));
   const parts = [
     [Math.floor(totalS / 3600), 'h'],
@@ -22,7 +22,7 @@ export function formatTimeSpan(spanS: number): string {
 }
 
 /** As `formatTimeSpan`, rounded to minutes from one minute up. */
-export function formatApproximateSpan(spanS: number): string {
+function formatApproximateSpan(spanS: number): string {
   return formatTimeSpan(Math.abs(spanS) < 60 ? spanS : Math.round(spanS / 60) * 60);
 }
 

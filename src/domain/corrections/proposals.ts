@@ -96,7 +96,7 @@ export function isMissingLocation(item: MediaItem, workout: Workout): boolean {
 }
 
 /** Both ends are inclusive. The matching margin does not count. */
-export function isCapturedDuring(item: MediaItem, workout: Workout): boolean {
+function isCapturedDuring(item: MediaItem, workout: Workout): boolean {
   const timeMs = getCaptureTimeMs(item, workout);
   return timeMs >= Date.parse(workout.start) && timeMs <= Date.parse(workout.end);
 }

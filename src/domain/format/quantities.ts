@@ -1,7 +1,7 @@
 import { ACTIVITIES } from '../activities';
 import type { ActivityType, UnitSystem } from '../types';
 
-export const MISSING_VALUE = '—';
+const MISSING_VALUE = '—';
 
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_YARD = 0.9144;
@@ -28,7 +28,7 @@ export interface Quantity {
   unit: string;
 }
 
-export const MISSING_QUANTITY: Quantity = { value: MISSING_VALUE, unit: '' };
+const MISSING_QUANTITY: Quantity = { value: MISSING_VALUE, unit: '' };
 
 export function formatQuantity({ value, unit }: Quantity): string {
   return unit === '' ? value : `${value} ${unit}`;

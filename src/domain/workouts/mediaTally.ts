@@ -54,7 +54,7 @@ export function getBatchQueryRange(workouts: Workout[], offsets: ClockOffset[]):
 }
 
 /** "23 photos to place". A mix is counted as "shots", which fits on one line. */
-export function formatPlaceableCount(items: TallyItem[]): string {
+export function formatMissingCount(items: TallyItem[]): string {
   const isMixed = items.some(item => item.type !== items[0].type);
   return `${isMixed ? formatCount(items.length, 'shot') : formatMediaCount(items)} to place`;
 }

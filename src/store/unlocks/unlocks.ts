@@ -30,7 +30,7 @@ export const unlocksFormat: RecordFormat<Unlock> = {
   migrations: [],
 };
 
-export const selectUnlocks = createSelector(
+const selectUnlocks = createSelector(
   [(state: RootState) => selectRecords(state, unlocksFormat)],
   records => Object.values(records).filter(unlock => unlock !== undefined),
 );
@@ -38,7 +38,7 @@ export const selectUnlocks = createSelector(
 const selectUnlockMatcher = createSelector([selectUnlocks], createUnlockMatcher);
 
 /** True when the workout has a free unlock, whether or not the user has Pro. */
-export function selectIsUnlocked(state: RootState, workout: Workout): boolean {
+function selectIsUnlocked(state: RootState, workout: Workout): boolean {
   return selectUnlockMatcher(state)(workout);
 }
 

@@ -19,7 +19,7 @@ export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, StoreDepende
 const FIRST_PAGE: LoadCursor = { pageToken: null, workouts: [] };
 const NO_WORKOUTS = { workouts: [], isComplete: true };
 
-export function canReadHealth(access: HealthAccess): boolean {
+function canReadHealth(access: HealthAccess): boolean {
   return access === 'granted' || access === 'requested';
 }
 

@@ -1,9 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { ClockOffset, Workout } from '../../domain/types';
+import type { Workout } from '../../domain/types';
 import { listDistinctItems, type MediaTally } from '../../domain/workouts/mediaTally';
-import { clockOffsetsFormat } from '../clockOffsets';
+import { selectOffsetsByWorkoutId } from '../clockOffsets';
 import { selectCanReadMedia, selectMediaStatus } from '../deviceSlice';
-import { selectRecords, type Records } from '../persistence/records';
 import type { RootState } from '../types';
 import { selectMediaIndex, type MatchEntry, type MediaIndexState } from './mediaIndexSlice';
 import { selectLoadState, selectWorkouts } from './workoutsSlice';
@@ -16,10 +15,6 @@ const NO_ENTRIES = {};
 export interface WorkoutTally {
   workout: Workout;
   tally: MediaTally;
-}
-
-export function selectOffsetsByWorkoutId(state: RootState): Records<ClockOffset[]> {
-  return selectRecords(state, clockOffsetsFormat);
 }
 
 /** Empty without library access. */

@@ -7,10 +7,10 @@ import {
   getBatchQueryRange,
   buildMediaTally,
 } from '../../domain/workouts/mediaTally';
+import { selectOffsetsByWorkoutId } from '../clockOffsets';
 import type { AppThunk } from '../types';
 import {
   selectMatches,
-  selectOffsetsByWorkoutId,
   selectUncheckedMatches,
   selectUnmatchedWorkouts,
 } from './mediaIndexSelectors';

@@ -2,7 +2,7 @@ import { buildPhoto, buildVideo, buildWorkout, toIsoTime } from '../../../../tes
 import {
   areTalliesEqual,
   listDistinctItems,
-  formatPlaceableCount,
+  formatMissingCount,
   buildMediaTally,
 } from '../mediaTally';
 
@@ -47,5 +47,5 @@ test.each([
   [1200, 1, '1,201 shots to place'],
 ])('%i photos and %i videos read "%s"', (photoCount, videoCount, expected) => {
   const items = [...Array(photoCount).fill(early), ...Array(videoCount).fill(video)];
-  expect(formatPlaceableCount(items)).toBe(expected);
+  expect(formatMissingCount(items)).toBe(expected);
 });
