@@ -63,3 +63,15 @@ export function computeCentroid(pixels: Pixel[]): Point {
     y: pixels.reduce((sum, { y }) => sum + y, 0) / pixels.length,
   };
 }
+
+/** The mean colour of each square block. A canvas aliases when it shrinks a picture this much. */
+export function averageBlocks(pixels: Pixel[], blockSize: number): Pixel[] {
+  const blocks = new Map<string, Pixel>();
+  for (const pixel of pixels) {
+    const [x, y] = [Math.floor(pixel.x / blockSize), Math.floor(pixel.y / blockSize)];
+    const block = blocks.get(`${x},${y}`) ?? { x, y, color: [0, 0, 0] };
+    pixel.color.forEach((channel, index) => (block.color[index] += channel / blockSize ** 2));
+    blocks.set(`${x},${y}`, block);
+  }
+  return [...blocks.values()];
+}
