@@ -35,6 +35,8 @@ export function MainTabs(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.muted,
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.micro,
         tabBarStyle: { height, paddingTop: spacing.xxs },
       }}

@@ -13,8 +13,10 @@ async function openFailingMap(page: Page): Promise<void> {
   await page.evaluate(`window.fakes.mapTileSource.canLoadTiles = () => {
     throw new Error('${RENDER_ERROR_MESSAGE}');
   }; undefined`);
-  await page.getByTestId('workout-showcase-hike').click();
-  await page.getByText('Something went wrong').waitFor();
+  const fallback = page.getByText('Something went wrong');
+  // A split view shows the map, and therefore the fallback, without a press.
+  await Promise.race([page.getByTestId('workout-showcase-hike').click(), fallback.waitFor()]);
+  await fallback.waitFor();
 }
 
 export const states: ScreenshotState[] = [

@@ -7,13 +7,18 @@ import { AppText } from './AppText';
 
 export interface QuantityTextProps {
   quantity: Quantity;
+  /** A smaller figure, for a narrow column. */
+  isCompact?: boolean;
 }
 
 /** A large figure with a small unit. */
-export function QuantityText({ quantity: { value, unit } }: QuantityTextProps): ReactElement {
+export function QuantityText({
+  quantity: { value, unit },
+  isCompact = false,
+}: QuantityTextProps): ReactElement {
   return (
     <View style={styles.line}>
-      <AppText variant="figure">{value}</AppText>
+      <AppText variant={isCompact ? 'title' : 'figure'}>{value}</AppText>
       {unit !== '' && (
         <AppText variant="captionStrong" color={colors.body}>
           {unit}

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { AppText } from './AppText';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** iOS dismisses a modal asynchronously, and refuses to present another until it has. */
 const MODAL_DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
@@ -15,7 +16,7 @@ export interface SheetProps {
   message?: string;
   /** Scrolls when the window is short. */
   children?: ReactNode;
-  /** Stacked buttons that stay visible below the content. */
+  /** Buttons that stay visible below the content: stacked, or in a row in a short window. */
   actions?: ReactNode;
   /** False blocks the swipe, the backdrop and the back button. */
   isDismissible?: boolean;
@@ -37,6 +38,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   const isShownRef = useRef(false);
+  const isShortWindow = useIsShortWindow();
   const isMotionReduced = useReducedMotion();
   const [closeCount, setCloseCount] = useState(0);
   const reportedCloseCountRef = useRef(0);
@@ -93,7 +95,9 @@ export function Sheet({
         </View>
         {children}
       </ScrollView>
-      {actions !== undefined && <View style={styles.actions}>{actions}</View>}
+      {actions !== undefined && (
+        <View style={[styles.actions, isShortWindow && styles.actionRow]}>{actions}</View>
+      )}
     </ActionSheet>
   );
 }
@@ -121,4 +125,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', paddingBottom: 0 },
 });

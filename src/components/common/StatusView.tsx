@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export interface ActionDescription {
   label: string;
@@ -30,9 +31,10 @@ export function StatusContent({
   action,
   secondaryAction,
 }: StatusViewProps): ReactElement {
+  const isCompact = useIsShortWindow();
   return (
-    <View style={styles.content}>
-      <IconTile icon={icon} color={iconColor} size={64} />
+    <View style={[styles.content, isCompact && styles.compact]}>
+      <IconTile icon={icon} color={iconColor} size={isCompact ? 44 : 64} />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xxl,
   },
+  compact: { maxWidth: sizes.sheetMaxWidth, gap: spacing.xs, paddingVertical: spacing.sm },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.md },
 });

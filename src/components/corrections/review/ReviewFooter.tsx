@@ -82,7 +82,7 @@ function formatApplyLabel({ checkedItems, failedItems }: Selection): string {
   }
   const mediaItems = checkedItems.map(({ item }) => item);
   const isMixed = mediaItems.some(item => item.type !== mediaItems[0].type);
-  const count = isMixed ? formatCount(mediaItems.length, 'item') : formatMediaCount(mediaItems);
+  const count = isMixed ? formatCount(mediaItems.length, 'shot') : formatMediaCount(mediaItems);
   return failedItems.length === checkedItems.length ? `Retry ${count}` : `Apply to ${count}`;
 }
 

@@ -29,7 +29,7 @@ export function ReviewPanes({ workout, track, entries }: ReviewPanesProps): Reac
       map={<ReviewMap track={track} items={selectableItems} />}
       mapHeightFraction={0.22}
     >
-      <SelectionBar items={selectableItems} />
+      {reviewItems.length > 0 && <SelectionBar items={selectableItems} />}
       <FlashList
         data={reviewItems}
         keyExtractor={({ item }) => item.assetId}
