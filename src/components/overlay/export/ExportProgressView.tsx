@@ -24,7 +24,7 @@ export function ExportProgressView({ item, progress }: ExportProgressViewProps):
       <Thumbnail assetId={item.assetId} size={THUMBNAIL_SIZE} isVideo={item.type === 'video'} />
       <View style={styles.status}>
         <View style={styles.labels}>
-          <AppText aria-live="polite" variant="label" style={styles.stage}>
+          <AppText accessibilityLiveRegion="polite" variant="label" style={styles.stage}>
             {label}
           </AppText>
           <AppText variant="caption" color={colors.body} style={styles.percentage}>

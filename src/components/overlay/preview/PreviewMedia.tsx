@@ -20,7 +20,8 @@ export function PreviewMedia({ state, isVideo, playback }: PreviewMediaProps): R
     case 'loading':
       return (
         <ActivityIndicator
-          aria-label="Loading the preview"
+          accessible
+          accessibilityLabel="Loading the preview"
           color={colors.action}
           style={StyleSheet.absoluteFill}
         />
