@@ -4,6 +4,11 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
 export type WorkoutZone = Pick<Workout, 'start' | 'utcOffsetMinutes'>;
 
 /** The workout's own offset, else the device's on the workout's date. */

@@ -7,15 +7,16 @@ import type { HeartRateSample } from '../../domain/types';
 import { useGetHeartRateQuery } from '../../store/healthQueries';
 import { useServices } from '../../store/hooks';
 import { useGetOriginalInfoQuery } from '../../store/overlay/originalQueries';
-import { useMediaPreview } from '../../store/overlay/useMediaPreview';
 import { useOverlayContent } from '../../store/overlay/useOverlayContent';
 import { useThumbnail } from '../../store/thumbnails';
+import { useMediaPreview } from '../../store/useMediaPreview';
 import { colors } from '../../theme/colors';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Tag } from '../common/Tag';
+import { TotalsNotice } from '../common/TotalsNotice';
 import type { RoutedWorkout } from '../common/WorkoutLoader';
 import { usePlayback } from '../media/Playback';
 import { PlaybackControls } from '../media/PlaybackControls';
@@ -111,6 +112,7 @@ export function OverlayEditor(props: OverlayEditorProps): ReactElement {
               isVideo={isVideo}
               onShowEnds={() => onChange({ hideRouteEnds: false })}
             />
+            <TotalsNotice workoutId={workout.id} />
             {heartRate.isError && (
               <Banner
                 icon={HeartPulse}

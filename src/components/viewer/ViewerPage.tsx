@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem, Size } from '../../domain/types';
 import type { MediaPreview } from '../../services/MediaLibrary';
-import { useMediaPreview } from '../../store/overlay/useMediaPreview';
+import { useMediaPreview } from '../../store/useMediaPreview';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { Banner } from '../common/Banner';

@@ -33,7 +33,7 @@ export interface ExportLayout {
   layers: (Omit<RenderLayer, 'imageUri'> & { image: { uri: string } | { sheetIndex: number } })[];
 }
 
-interface PlacedLayer {
+interface PositionedLayer {
   layer: OverlayLayer;
   group: GroupPlacement;
   /** In output pixels, before the layer's motion. */
@@ -49,16 +49,16 @@ export function layoutExport(
   outputSize: Size,
 ): ExportLayout {
   const placement = computePlacement(position, outputSize, panel.size);
-  const placedLayers = [
-    ...mapLayers.map(layer => placeLayer(layer, placement.map)),
-    ...panel.layers.map(layer => placeLayer(layer, placement.panel)),
+  const positionedLayers = [
+    ...mapLayers.map(layer => positionLayer(layer, placement.map)),
+    ...panel.layers.map(layer => positionLayer(layer, placement.panel)),
   ];
-  const { sheets, sources } = packSources(placedLayers);
+  const { sheets, sources } = packSources(positionedLayers);
   return {
     outputSize,
     sheets,
-    layers: placedLayers.map((placedLayer, index) => {
-      const { layer, group, rect } = placedLayer;
+    layers: positionedLayers.map((positionedLayer, index) => {
+      const { layer, group, rect } = positionedLayer;
       const keyframes = listActiveKeyframes(layer).map(({ timeS, x, y }) => ({
         timeS,
         x: rect.x + x * group.scale,
@@ -101,7 +101,7 @@ function convertRect(rect: Rect, { x, y, scale }: GroupPlacement): Rect {
 }
 
 /** Graphics get whole output pixels, so that a static one is copied without resampling. */
-function placeLayer(layer: OverlayLayer, group: GroupPlacement): PlacedLayer {
+function positionLayer(layer: OverlayLayer, group: GroupPlacement): PositionedLayer {
   const exactRect = convertRect(layer.rect, group);
   if (layer.content.kind === 'image') {
     return { layer, group, rect: exactRect };
@@ -113,16 +113,16 @@ function placeLayer(layer: OverlayLayer, group: GroupPlacement): PlacedLayer {
   return { layer, group, rect: { x, y, width, height } };
 }
 
-function packSources(placedLayers: PlacedLayer[]): {
+function packSources(positionedLayers: PositionedLayer[]): {
   sheets: SpriteSheet[];
   sources: LayerSource[];
 } {
   const packer = new SpritePacker();
   const sheets: SpriteSheet[] = [];
-  const sources: LayerSource[] = new Array(placedLayers.length);
+  const sources: LayerSource[] = new Array(positionedLayers.length);
 
   const addSource = (index: number): void => {
-    const { layer, group, rect } = placedLayers[index];
+    const { layer, group, rect } = positionedLayers[index];
     const { content } = layer;
     if (content.kind === 'image') {
       sources[index] = { image: { uri: content.uri }, sourceRect: content.sourceRect };
@@ -148,12 +148,12 @@ function packSources(placedLayers: PlacedLayer[]): {
     sources[index] = { image: { sheetIndex }, sourceRect };
   };
 
-  const indexesByStart = placedLayers
+  const indexesByStart = positionedLayers
     .map((_, index) => index)
-    .sort((a, b) => placedLayers[a].layer.startS - placedLayers[b].layer.startS || a - b);
+    .sort((a, b) => positionedLayers[a].layer.startS - positionedLayers[b].layer.startS || a - b);
   for (const lifetime of LIFETIMES) {
     indexesByStart
-      .filter(index => getLifetime(placedLayers[index].layer) === lifetime)
+      .filter(index => getLifetime(positionedLayers[index].layer) === lifetime)
       .forEach(addSource);
     packer.closeSheet();
   }

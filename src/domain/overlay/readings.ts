@@ -15,7 +15,7 @@ import { clampNumber } from '../math';
 import { interpolatePosition } from '../route/position';
 import type { RouteTrack } from '../route/track';
 import { createDistanceReader } from '../route/workoutDistance';
-import { MS_PER_MINUTE } from '../time';
+import { MS_PER_MINUTE, type Interval } from '../time';
 import type { ActivityType, HeartRateSample, UnitSystem, Workout } from '../types';
 import type { OverlayClip } from './clip';
 import { OVERLAY_METRICS, type OverlayMetric } from './prefs';
@@ -47,11 +47,6 @@ export interface MetricSeries {
 }
 
 type MetricReader = (timeMs: number) => Quantity;
-
-interface Interval {
-  startMs: number;
-  endMs: number;
-}
 
 /** A null `activityType` gives the label that suits any activity. */
 export function getMetricLabel(metric: OverlayMetric, activityType: ActivityType | null): string {

@@ -6,9 +6,10 @@ import type {
 } from '../../native/specs/NativeHealthSource';
 import type { HealthProvider } from '../../services/HealthSource';
 import { allocateSamples, type RouteSamples } from '../route/samples';
+import type { Interval } from '../time';
 import type { HeartRateSample, TimeRange, Workout, WorkoutTotals } from '../types';
 import { getActivityType } from './activityCodes';
-import { buildPauseIntervals, type Interval } from './pauseIntervals';
+import { buildPauseIntervals } from './pauseIntervals';
 
 /** Recording apps store 0 for a metric that they did not measure. */
 function getMeasuredValue(value: number | null | undefined): number | null {

@@ -1,10 +1,6 @@
 import type { PauseEventPayload } from '../../native/specs/NativeHealthSource';
 import { clampNumber } from '../math';
-
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
+import type { Interval } from '../time';
 
 /**
  * Returns sorted, disjoint pauses inside `workout`. A repeated event has no effect, and a pause with

@@ -8,6 +8,7 @@ import type { RouteTrack } from '../../domain/route/track';
 import type { Workout } from '../../domain/types';
 import type { Cancelled } from '../../services/types';
 import { recordExport } from '../exportHistory/exportHistory';
+import { releaseFiles } from '../releaseFiles';
 import type { AppThunk } from '../types';
 
 export type GpxShareResult = { status: 'shared'; isRecorded: boolean } | Cancelled;
@@ -19,16 +20,16 @@ export function shareGpx(
   options: GpxOptions,
 ): AppThunk<Promise<GpxShareResult>> {
   return async (dispatch, _getState, { services }) => {
-    const { crashReporter, fileStorage, shareService } = services;
+    const { fileStorage, shareService } = services;
     const fileName = getGpxFileName(workout);
     const { uri, bytes } = await fileStorage.writeTextFile(fileName, serializeGpx(track, options));
     let result;
     try {
       result = await shareService.shareFile({ uri, fileName, mimeType: GPX_MIME_TYPE });
     } finally {
-      // A file that stays, or that cannot be removed now, is removed at the next launch.
+      // A file that stays is removed at the next launch.
       if (!result || !shareService.readsFileAfterClosing) {
-        await fileStorage.releaseFile(uri).catch(error => crashReporter.reportError(error));
+        await releaseFiles(services, [uri]);
       }
     }
     if (result.status === 'cancelled') {

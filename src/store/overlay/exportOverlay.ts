@@ -14,10 +14,10 @@ import type { Cancelled, TaskOptions } from '../../services/types';
 import { selectAlbumLink } from '../albums/albumLinks';
 import { refreshEntitlement, selectIsPro } from '../billing/entitlement';
 import { recordExport } from '../exportHistory/exportHistory';
+import { releaseFiles } from '../releaseFiles';
 import type { AppThunk } from '../types';
 import { selectIsExportAllowed } from '../unlocks/unlocks';
 import { obtainOriginal, type DownloadBlocked } from './obtainOriginal';
-import { releaseFiles } from './releaseFiles';
 
 /** The share of the render stage that rasterizing takes. */
 const RASTERIZING_FRACTIONS = { photo: 0.4, video: 0.1 };

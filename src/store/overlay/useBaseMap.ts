@@ -5,7 +5,7 @@ import type { AppServices } from '../../services/AppServices';
 import type { MapImage } from '../../services/MapTileSource';
 import { getErrorCode, type ServiceErrorCode } from '../../services/ServiceError';
 import { useServices } from '../hooks';
-import { releaseFiles } from './releaseFiles';
+import { releaseFiles } from '../releaseFiles';
 
 export type BaseMapState =
   | { status: 'notNeeded' | 'notConfigured' | 'loading' }
@@ -46,8 +46,8 @@ export function useBaseMap({ baseMapStyle, tiles }: MapGeometry): BaseMapState {
         return images;
       },
       error => {
-        const retry = (): void => setAttempt(count => count + 1);
-        storeState({ status: 'failed', errorCode: getErrorCode(error), retry });
+        const retryCapture = (): void => setAttempt(count => count + 1);
+        storeState({ status: 'failed', errorCode: getErrorCode(error), retry: retryCapture });
         return [];
       },
     );

@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
-import type { MediaPreviewState } from '../../../store/overlay/useMediaPreview';
+import type { MediaPreviewState } from '../../../store/useMediaPreview';
 import { colors } from '../../../theme/colors';
 import { Banner } from '../../common/Banner';
 import type { Playback } from '../../media/Playback';

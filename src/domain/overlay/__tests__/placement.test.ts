@@ -26,7 +26,7 @@ function buildPanel({ metrics, showBrand, shape }: OverlayPrefs) {
   return layoutPanel(buildMetricSeries(clip, metrics, options), showBrand, shape);
 }
 
-function placeOverlay(prefs: OverlayPrefs, mediaSize: Size) {
+function computeOverlayRects(prefs: OverlayPrefs, mediaSize: Size) {
   const { size } = buildPanel(prefs);
   const { map, panel } = computePlacement(prefs, mediaSize, size);
   const mapLength = MAP_SIZE * map.scale;
@@ -50,7 +50,7 @@ function assertForAnyOverlay(assertion: (prefs: OverlayPrefs, mediaSize: Size) =
 describe('computePlacement', () => {
   it('keeps the map and the panel inside the media', () => {
     assertForAnyOverlay((prefs, mediaSize) => {
-      const { mapRect, panelRect } = placeOverlay(prefs, mediaSize);
+      const { mapRect, panelRect } = computeOverlayRects(prefs, mediaSize);
 
       expect([isInside(mapRect, mediaSize), isInside(panelRect, mediaSize)]).toEqual([true, true]);
     });
@@ -58,7 +58,7 @@ describe('computePlacement', () => {
 
   it('never overlaps the map and the panel', () => {
     assertForAnyOverlay((prefs, mediaSize) => {
-      const { mapRect, panelRect } = placeOverlay(prefs, mediaSize);
+      const { mapRect, panelRect } = computeOverlayRects(prefs, mediaSize);
 
       expect(areRectsOverlapping(expandRect(mapRect, -1), panelRect)).toBe(false);
     });
@@ -68,20 +68,22 @@ describe('computePlacement', () => {
     assertForAnyOverlay((prefs, { width, height }) => {
       const expectedLength = Math.round((Math.min(width, height) * prefs.sizePct) / 100);
 
-      expect(placeOverlay(prefs, { width, height }).mapRect.width).toBeCloseTo(expectedLength);
+      expect(computeOverlayRects(prefs, { width, height }).mapRect.width).toBeCloseTo(
+        expectedLength,
+      );
     });
   });
 
   it('keeps values at least 2% of the short edge tall', () => {
     assertForAnyOverlay((prefs, mediaSize) => {
-      const fontSizePx = placeOverlay(prefs, mediaSize).panelScale * FONT_SIZES.value;
+      const fontSizePx = computeOverlayRects(prefs, mediaSize).panelScale * FONT_SIZES.value;
 
       expect(fontSizePx / Math.min(mediaSize.width, mediaSize.height)).toBeGreaterThan(0.02);
     });
   });
 
   it('makes the default panel as tall as the map', () => {
-    const { mapRect, panelRect } = placeOverlay(DEFAULT_OVERLAY_PREFS, {
+    const { mapRect, panelRect } = computeOverlayRects(DEFAULT_OVERLAY_PREFS, {
       width: 4032,
       height: 3024,
     });

@@ -1,6 +1,6 @@
-import { buildPhotoAt, buildPhotoSeries } from '../../../../test/correctionFlows';
+import { buildPhotoSeries } from '../../../../test/correctionFlows';
 import { CorrectionsHarness } from '../../../../test/CorrectionsHarness';
-import { buildVideo, toIsoTime } from '../../../../test/fixtures';
+import { buildPhotoAt, buildVideo, toIsoTime } from '../../../../test/fixtures';
 
 const PHOTO_ID = '08:30:00';
 const PHOTO = buildPhotoAt(PHOTO_ID, { lat: 11, lon: 21, altitudeM: 812 });

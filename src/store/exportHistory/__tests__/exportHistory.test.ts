@@ -1,4 +1,4 @@
-import { readStoredRecords } from '../../../../test/exportFlows';
+import { readStoredRecords } from '../../../../test/appFlows';
 import { buildWorkout } from '../../../../test/fixtures';
 import { startStore } from '../../../../test/startStore';
 import { EXPORT_CHUNK_SIZE, recordExport } from '../exportHistory';

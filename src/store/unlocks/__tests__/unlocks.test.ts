@@ -1,5 +1,6 @@
-import { buildThreeHikes, readStoredRecords } from '../../../../test/exportFlows';
+import { readStoredRecords } from '../../../../test/appFlows';
 import { startStore } from '../../../../test/startStore';
+import { buildThreeHikes } from '../../../../test/workoutFixtures';
 import { refreshEntitlement } from '../../billing/entitlement';
 import { recordExport } from '../../exportHistory/exportHistory';
 import { selectIsExportAllowed, selectUnlockQuota, unlockWorkout } from '../unlocks';

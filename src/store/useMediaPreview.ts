@@ -1,10 +1,10 @@
-import { canDownloadAutomatically } from '../../domain/overlay/downloadPolicy';
-import type { MediaPreview } from '../../services/MediaLibrary';
-import { getErrorCode, type ServiceErrorCode } from '../../services/ServiceError';
-import { selectNetworkType } from '../deviceSlice';
-import { useAppSelector } from '../hooks';
-import { useGetPreviewQuery } from '../mediaQueries';
-import { selectSettings } from '../settings';
+import { canDownloadAutomatically } from '../domain/overlay/downloadPolicy';
+import type { MediaPreview } from '../services/MediaLibrary';
+import { getErrorCode, type ServiceErrorCode } from '../services/ServiceError';
+import { selectNetworkType } from './deviceSlice';
+import { useAppSelector } from './hooks';
+import { useGetPreviewQuery } from './mediaQueries';
+import { selectSettings } from './settings';
 
 export type MediaPreviewState =
   | { status: 'loading' }

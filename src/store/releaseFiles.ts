@@ -1,4 +1,4 @@
-import type { AppServices } from '../../services/AppServices';
+import type { AppServices } from '../services/AppServices';
 
 /** Never rejects. A file that cannot be removed now is removed at the next launch. */
 export async function releaseFiles(services: AppServices, uris: string[]): Promise<void> {
