@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { FakeAsset } from '../dev/media/FakeAsset';
+import { openWorkout, pressEnabledButton } from './appFlows';
 import type { TestServices } from './createTestServices';
-import { openWorkout, pressEnabledButton } from './exportFlows';
 import { buildPhoto, buildRouteA, buildWorkout, toIsoTime } from './fixtures';
 import { renderApp, type RenderAppOptions } from './renderApp';
-
-/** Its asset ID is `clockTime`, such as `08:30:00`. */
-export function buildPhotoAt(clockTime: string, overrides: Partial<FakeAsset> = {}) {
-  return buildPhoto({ assetId: clockTime, captureTime: toIsoTime(clockTime), ...overrides });
-}
 
 /** Unlocated photos one second apart, from 08:10. */
 export function buildPhotoSeries(photoCount: number) {
@@ -21,7 +15,7 @@ export function buildPhotoSeries(photoCount: number) {
   );
 }
 
-export async function openReview() {
+export async function openCorrections() {
   await openWorkout('workout-a');
   await pressEnabledButton(/^Fix locations/);
   await screen.findByRole('button', { name: 'Camera clock' });
@@ -34,7 +28,7 @@ export async function renderReview(options: RenderAppOptions) {
     routes: { 'workout-a': buildRouteA() },
     ...options,
   });
-  await openReview();
+  await openCorrections();
   return app;
 }
 

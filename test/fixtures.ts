@@ -76,6 +76,11 @@ export function buildPhoto(overrides: Partial<FakeAsset> = {}): FakeAsset {
   };
 }
 
+/** Its asset ID is `clockTime`, such as `08:30:00`. */
+export function buildPhotoAt(clockTime: string, overrides: Partial<FakeAsset> = {}) {
+  return buildPhoto({ assetId: clockTime, captureTime: toIsoTime(clockTime), ...overrides });
+}
+
 /** By default, a local one-minute 4K video with no location, started on Route A at 08:30. */
 export function buildVideo(overrides: Partial<FakeAsset> = {}): FakeAsset {
   return buildPhoto({

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { FakeAsset } from '../dev/media/FakeAsset';
 import type { AppSettings } from '../src/store/settings';
+import { openWorkout, pressEnabledButton, readStoredRecords } from './appFlows';
 import type { TestServices } from './createTestServices';
-import { openWorkout, pressEnabledButton, readStoredRecords } from './exportFlows';
 import { buildHeartRateA, buildPhoto, buildRouteA, buildWorkout } from './fixtures';
 import { flushUpdates, renderApp, type RenderAppOptions } from './renderApp';
 

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../src/domain/time';
 import type { Workout } from '../src/domain/types';
-import { buildPhoto, buildWorkout } from './fixtures';
+import { buildPhoto, buildRouteA, buildWorkout } from './fixtures';
 
 function subtractDays(time: string, dayCount: number): string {
   return new Date(Date.parse(time) - dayCount * MS_PER_DAY).toISOString();
@@ -24,4 +24,19 @@ export function buildDailyPhotos(count: number) {
   return Array.from({ length: count }, (_, index) =>
     buildPhoto({ assetId: `photo-${index}`, captureTime: subtractDays(captureTime, index) }),
   );
+}
+
+/** Route A on 1, 2 and 3 June 2025, as the workouts `a`, `b` and `c`. */
+export function buildThreeHikes() {
+  const workouts = ['a', 'b', 'c'].map((id, index) =>
+    buildWorkout({
+      id,
+      start: `2025-06-0${index + 1}T08:00:00Z`,
+      end: `2025-06-0${index + 1}T10:00:00Z`,
+    }),
+  );
+  const routes = Object.fromEntries(
+    workouts.map(({ id, start }) => [id, buildRouteA(Date.parse(start))]),
+  );
+  return { workouts, routes };
 }

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildPhotoAt,
-  confirmSelection,
-  readLatitude,
-  renderReview,
-  toggleRow,
-} from '../correctionFlows';
+import { confirmSelection, readLatitude, renderReview, toggleRow } from '../correctionFlows';
+import { buildPhotoAt } from '../fixtures';
 
 test('acceptance check 10: of 4 items, only the 3 selected and confirmed get new locations', async () => {
   const media = ['08:30:00', '09:00:00', '09:30:00', '09:45:00'].map(time => buildPhotoAt(time));

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createProjector } from '../../src/domain/mercator';
 import type { MapRegion, Size } from '../../src/domain/types';
-import { openWorkout, pressEnabledButton, readStoredRecords, spendUnlock } from '../exportFlows';
+import { openWorkout, pressEnabledButton, readStoredRecords, spendUnlock } from '../appFlows';
 import { buildPhoto, buildVideo, toIsoTime } from '../fixtures';
 import {
   confirmSave,

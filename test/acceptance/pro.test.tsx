@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  buildThreeHikes,
   openSettings,
   openWorkout,
   pressEnabledButton,
   readStoredRecords,
   spendUnlock,
-} from '../exportFlows';
+} from '../appFlows';
 import { renderApp } from '../renderApp';
+import { buildThreeHikes } from '../workoutFixtures';
 
 test('acceptance check 3: after two unlocks the sheet shows 0 of 2 and offers the Paywall', async () => {
   await renderApp(buildThreeHikes());

@@ -1,10 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  openWorkout,
-  pressEnabledButton,
-  readStoredRecords,
-  waitUntilAbsent,
-} from '../exportFlows';
+import { openWorkout, pressEnabledButton, readStoredRecords, waitUntilAbsent } from '../appFlows';
 import { buildPhoto, buildRouteA, buildWorkout } from '../fixtures';
 import { flushUpdates, renderApp } from '../renderApp';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { MapMarker } from '../../src/services/MapView';
 import type { MediaLibrary } from '../../src/services/MediaLibrary';
-import { buildPhotoAt, findRow, openReview, renderReview } from '../correctionFlows';
-import { pressEnabledButton } from '../exportFlows';
-import { toIsoTime } from '../fixtures';
+import { pressEnabledButton } from '../appFlows';
+import { findRow, openCorrections, renderReview } from '../correctionFlows';
+import { buildPhotoAt, toIsoTime } from '../fixtures';
 import { flushUpdates } from '../renderApp';
 
 /** The camera is 1 h 3 min fast. */
@@ -99,7 +99,7 @@ test('a saved offset outlasts a restart and can be reset', async () => {
   await pressEnabledButton('Save clock');
   await findRow('08:30');
   await restartApp();
-  await openReview();
+  await openCorrections();
   await pressEnabledButton('Camera clock');
   await screen.findByText('1 h 3 min fast');
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { applyAll, buildPhotoAt, readLatitude, renderReview } from '../correctionFlows';
-import { openSettings, pressEnabledButton } from '../exportFlows';
+import { openSettings, pressEnabledButton } from '../appFlows';
+import { applyAll, readLatitude, renderReview } from '../correctionFlows';
+import { buildPhotoAt } from '../fixtures';
 import { renderApp } from '../renderApp';
 
 const MEDIA = [buildPhotoAt('08:30:00'), buildPhotoAt('09:30:00', { lat: 11, lon: 21 })];

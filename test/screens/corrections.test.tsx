@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ItemSummary } from '../../src/components/corrections/ItemSummary';
 import type { MapLine } from '../../src/services/MapView';
+import { pressEnabledButton } from '../appFlows';
 import {
-  buildPhotoAt,
   buildPhotoSeries,
   confirmSelection,
   findRow,
@@ -10,9 +10,16 @@ import {
   renderReview,
   toggleRow,
 } from '../correctionFlows';
-import { buildThreeHikes, pressEnabledButton } from '../exportFlows';
-import { buildPhoto, buildRouteA, buildRoutePoint, buildWorkout, toIsoTime } from '../fixtures';
+import {
+  buildPhoto,
+  buildPhotoAt,
+  buildRouteA,
+  buildRoutePoint,
+  buildWorkout,
+  toIsoTime,
+} from '../fixtures';
 import { flushUpdates, renderApp } from '../renderApp';
+import { buildThreeHikes } from '../workoutFixtures';
 
 const MIXED_MEDIA = [
   buildPhotoAt('08:30:00'),

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { pressEnabledButton, waitUntilAbsent } from '../appFlows';
 import {
   applyAll,
-  buildPhotoAt,
   buildPhotoSeries,
   confirmSelection,
   findRow,
   readLatitude,
   renderReview,
 } from '../correctionFlows';
-import { pressEnabledButton, waitUntilAbsent } from '../exportFlows';
-import { buildRouteA } from '../fixtures';
+import { buildPhotoAt, buildRouteA } from '../fixtures';
 import { flushUpdates } from '../renderApp';
 
 const MEDIA = [buildPhotoAt('08:30:00'), buildPhotoAt('09:30:00', { lat: 11, lon: 21 })];

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEVICE_SIZES } from '../../dev/preview/devices';
 import {
   buildHeartRateA,
-  buildPhoto,
+  buildPhotoAt,
   buildRouteA,
   buildRoutePoint,
   buildVideo,
@@ -13,7 +13,6 @@ import { renderApp, setWindowSize } from '../renderApp';
 
 const WITH_HIDDEN = { includeHiddenElements: true };
 
-const buildPhotoAt = time => buildPhoto({ assetId: time, captureTime: toIsoTime(time) });
 const findButton = name => screen.findByRole('button', { name });
 const pressButton = async name => fireEvent.press(await findButton(name));
 
@@ -22,7 +21,7 @@ async function openDetail(options = {}) {
     workouts: [buildWorkout()],
     routes: { 'workout-a': buildRouteA() },
     heartRates: { 'workout-a': buildHeartRateA() },
-    media: ['08:30:00', '09:30:00'].map(buildPhotoAt),
+    media: ['08:30:00', '09:30:00'].map(time => buildPhotoAt(time)),
     ...options,
   });
   fireEvent.press(await screen.findByTestId('workout-workout-a'));
@@ -127,7 +126,9 @@ describe('route', () => {
 
 describe('timeline', () => {
   test('groups items into before, during and after', async () => {
-    await openDetail({ media: ['07:59:00', '08:30:00', '10:01:00'].map(buildPhotoAt) });
+    await openDetail({
+      media: ['07:59:00', '08:30:00', '10:01:00'].map(time => buildPhotoAt(time)),
+    });
     const groupLabels = await screen.findAllByText(/^(Before|During|After)$/);
     expect(groupLabels.map(label => label.props.children)).toEqual(['Before', 'During', 'After']);
   });

@@ -3,7 +3,7 @@ import { DEVICE_SIZES } from '../../dev/preview/devices';
 import { splitIntoChunks } from '../../src/domain/collections';
 import { createExportRecord } from '../../src/domain/exportHistory/exportRecord';
 import { EXPORT_CHUNK_SIZE } from '../../src/store/exportHistory/exportHistory';
-import { openSettings, pressEnabledButton } from '../exportFlows';
+import { openSettings, pressEnabledButton } from '../appFlows';
 import { buildWorkout } from '../fixtures';
 import { flushUpdates, renderApp } from '../renderApp';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openWorkout, pressEnabledButton, readStoredRecords } from '../exportFlows';
+import { openWorkout, pressEnabledButton, readStoredRecords } from '../appFlows';
 import { buildRouteA, buildWorkout } from '../fixtures';
 import { flushUpdates, renderApp } from '../renderApp';
 

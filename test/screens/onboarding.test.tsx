@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressEnabledButton } from '../exportFlows';
+import { pressEnabledButton } from '../appFlows';
 import { buildWorkout } from '../fixtures';
 import { renderApp, setAppState } from '../renderApp';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DEVICE_SIZES } from '../../dev/preview/devices';
-import { openSettings, openWorkout, pressEnabledButton, readStoredRecords } from '../exportFlows';
+import { openSettings, openWorkout, pressEnabledButton, readStoredRecords } from '../appFlows';
 import { buildPhoto, buildRouteA, buildVideo, toIsoTime } from '../fixtures';
 import {
   createOverlay,
@@ -34,6 +34,14 @@ async function fireGesture(testId: string, change: object) {
 describe('preview', () => {
   it('shows the default metrics at the capture time', async () => {
     await openEditor();
+    expect(listPreviewTexts()).toEqual(expect.arrayContaining(['2.00', '30:00', '590']));
+  });
+
+  it('shows the metrics at the time that a camera clock offset gives', async () => {
+    const data = [{ workoutId: 'workout-a', assetIds: ['photo-1'], offsetS: -3780 }];
+    await openEditor(buildPhoto({ captureTime: toIsoTime('09:33:00') }), {
+      storedValues: { 'clockOffsets/workout-a': JSON.stringify({ version: 1, data }) },
+    });
     expect(listPreviewTexts()).toEqual(expect.arrayContaining(['2.00', '30:00', '590']));
   });
 

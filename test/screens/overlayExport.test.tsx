@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressEnabledButton, readStoredRecords } from '../exportFlows';
+import { pressEnabledButton, readStoredRecords } from '../appFlows';
 import { buildPhoto, buildVideo, toIsoTime } from '../fixtures';
 import {
   listExportArtifacts,

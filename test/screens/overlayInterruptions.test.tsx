@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressEnabledButton } from '../appFlows';
 import type { TestServices } from '../createTestServices';
-import { pressEnabledButton } from '../exportFlows';
 import { buildPhoto, buildVideo } from '../fixtures';
 import {
   confirmSave,

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEVICE_SIZES } from '../../dev/preview/devices';
-import { openSettings, pressEnabledButton } from '../exportFlows';
+import { openSettings, pressEnabledButton } from '../appFlows';
 import { flushUpdates, renderApp, setAppState, setWindowSize } from '../renderApp';
 
 async function openPaywall(options = {}, buttonName = 'See Pacepin Pro') {

@@ -1,24 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { openSettings, tapControl } from '../appFlows';
 import { buildWorkout } from '../fixtures';
 import { renderApp, type RenderAppOptions } from '../renderApp';
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function openSettingsTab() {
-  await userEvent.press(await screen.findByLabelText('Settings'));
-}
-
 async function renderSettings(options: RenderAppOptions = {}) {
   const app = await renderApp(options);
-  await openSettingsTab();
+  await openSettings();
   return app;
 }
 
 test('the chosen units apply to the list after a restart', async () => {
   const { restartApp } = await renderSettings({ workouts: [buildWorkout()] });
-  await pressControl('radio', 'Miles');
+  await tapControl('radio', 'Miles');
   await screen.findByRole('radio', { name: 'Miles', checked: true });
   await restartApp();
   expect(await screen.findByRole('button', { name: /^Hike, 4\.97 mi/ })).toBeVisible();
@@ -31,10 +24,10 @@ test('original downloads default to Wi-Fi only', async () => {
 
 test('the download policy persists', async () => {
   const { restartApp } = await renderSettings();
-  await pressControl('radio', 'Always');
+  await tapControl('radio', 'Always');
   await screen.findByText(/on mobile data too/);
   await restartApp();
-  await openSettingsTab();
+  await openSettings();
   expect(await screen.findByRole('radio', { name: 'Always' })).toBeChecked();
 });
 
@@ -47,39 +40,39 @@ test('without cloud originals an explanation replaces the download setting', asy
 test('a setting that cannot be saved is reported and keeps its value', async () => {
   const { services } = await renderSettings();
   services.storage.errors.setItem = 'storageFull';
-  await pressControl('radio', 'Miles');
+  await tapControl('radio', 'Miles');
   await screen.findByText('Couldn’t save that setting. Try again.');
   expect(screen.getByRole('radio', { name: 'Automatic' })).toBeChecked();
 });
 
 test('a permission row opens the system settings', async () => {
   const { services } = await renderSettings();
-  await pressControl('button', /^Apple Health/);
+  await tapControl('button', /^Apple Health/);
   expect(services.healthSource.listCalls('openSettings')).toHaveLength(1);
 });
 
 test('the privacy text names the platform’s health store', async () => {
   await renderSettings({ platform: 'android' });
-  await pressControl('button', /^Privacy/);
+  await tapControl('button', /^Privacy/);
   expect(await screen.findByText(/heart rate from Health Connect/)).toBeVisible();
 });
 
 test('the terms name the platform’s store', async () => {
   await renderSettings();
-  await pressControl('button', 'Terms of use');
+  await tapControl('button', 'Terms of use');
   expect(await screen.findByText(/is charged through the App Store/)).toBeVisible();
 });
 
 test('the credits name GeoNames and its licence', async () => {
   await renderSettings();
-  await pressControl('button', 'Licences and credits');
+  await tapControl('button', 'Licences and credits');
   expect(await screen.findByText(/geonames\.org.*CC BY 4\.0/)).toBeVisible();
 });
 
 test('a library expands to its licence text', async () => {
   await renderSettings();
-  await pressControl('button', 'Licences and credits');
-  await pressControl('button', /^@babel\/runtime/);
+  await tapControl('button', 'Licences and credits');
+  await tapControl('button', /^@babel\/runtime/);
   expect(await screen.findByText(/Permission is hereby granted/)).toBeVisible();
 });
 
@@ -87,8 +80,8 @@ test('the map provider’s notices can be read after a retry', async () => {
   const { services } = await renderSettings();
   services.mapTileSource.legalNotices = 'Notices of the map SDK';
   services.mapTileSource.failNextCall('getLegalNotices');
-  await pressControl('button', 'Licences and credits');
-  await pressControl('button', 'Try again');
-  await pressControl('button', /^Google Maps SDK/);
+  await tapControl('button', 'Licences and credits');
+  await tapControl('button', 'Try again');
+  await tapControl('button', /^Google Maps SDK/);
   expect(await screen.findByText('Notices of the map SDK')).toBeVisible();
 });

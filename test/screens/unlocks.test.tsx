@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  buildThreeHikes,
   openWorkout,
   pressEnabledButton,
   readStoredRecords,
   spendUnlock,
   waitUntilAbsent,
-} from '../exportFlows';
+} from '../appFlows';
 import { flushUpdates, renderApp } from '../renderApp';
+import { buildThreeHikes } from '../workoutFixtures';
 
 const GPX_SCREEN_TEXT = 'Include timestamps';
 

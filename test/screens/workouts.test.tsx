@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { pressEnabledButton } from '../exportFlows';
+import { pressEnabledButton } from '../appFlows';
 import { buildPhoto, buildRouteA, buildVideo, buildWorkout } from '../fixtures';
 import { renderApp, setAppState } from '../renderApp';
 import { buildDailyWorkouts } from '../workoutFixtures';

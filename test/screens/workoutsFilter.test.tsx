@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { tapControl } from '../appFlows';
 import { renderApp } from '../renderApp';
 import { buildDailyPhotos, buildDailyWorkouts } from '../workoutFixtures';
 
@@ -16,11 +17,7 @@ async function openFilterSheet() {
     media: buildDailyPhotos(1),
   });
   await screen.findByRole('button', { name: /^Hike.*1 photo/ });
-  await pressControl('button', 'Filter workouts');
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await tapControl('button', 'Filter workouts');
 }
 
 /** The open sheet hides the list from assistive technology, and recycling reorders the rows. */
@@ -33,43 +30,43 @@ function listRowIds() {
 
 test('several activities can be selected', async () => {
   await openFilterSheet();
-  await pressControl('checkbox', 'Run');
-  await pressControl('checkbox', 'Ride');
+  await tapControl('checkbox', 'Run');
+  await tapControl('checkbox', 'Ride');
   await screen.findByRole('button', { name: 'Show 2 workouts' });
   expect(listRowIds()).toEqual(['ride', 'run']);
 });
 
 test('"Has route" hides indoor workouts', async () => {
   await openFilterSheet();
-  await pressControl('switch', 'Has route');
+  await tapControl('switch', 'Has route');
   await screen.findByRole('button', { name: 'Show 3 workouts' });
   expect(listRowIds()).toEqual(['hike', 'ride', 'run']);
 });
 
 test('"Has media" keeps workouts with a matched item', async () => {
   await openFilterSheet();
-  await pressControl('switch', 'Has media');
+  await tapControl('switch', 'Has media');
   await screen.findByRole('button', { name: 'Show 1 workout' });
   expect(listRowIds()).toEqual(['hike']);
 });
 
 test('pressing an active filter removes only that filter', async () => {
   await openFilterSheet();
-  await pressControl('checkbox', 'Run');
-  await pressControl('switch', 'Has route');
-  await pressControl('button', 'Show 1 workout');
-  await pressControl('button', 'Remove filter: Run');
+  await tapControl('checkbox', 'Run');
+  await tapControl('switch', 'Has route');
+  await tapControl('button', 'Show 1 workout');
+  await tapControl('button', 'Remove filter: Run');
   await screen.findByTestId('workout-hike');
   expect(listRowIds()).toEqual(['hike', 'ride', 'run']);
 });
 
 test('a filter with no results offers to clear it', async () => {
   await openFilterSheet();
-  await pressControl('checkbox', 'Yoga');
-  await pressControl('switch', 'Has route');
-  await pressControl('button', 'Done');
+  await tapControl('checkbox', 'Yoga');
+  await tapControl('switch', 'Has route');
+  await tapControl('button', 'Done');
   await screen.findByText('No workouts match');
-  await pressControl('button', 'Clear filters');
+  await tapControl('button', 'Clear filters');
   await screen.findByTestId('workout-hike');
   expect(listRowIds()).toEqual(['hike', 'ride', 'run', 'yoga']);
 });

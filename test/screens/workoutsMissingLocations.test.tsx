@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressEnabledButton } from '../appFlows';
 import { applyAll } from '../correctionFlows';
-import { pressEnabledButton } from '../exportFlows';
 import { buildRouteA } from '../fixtures';
 import { renderApp, setAppState } from '../renderApp';
 import { buildDailyPhotos, buildDailyWorkouts } from '../workoutFixtures';

@@ -1,21 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 import type { TestServices } from './createTestServices';
-import { buildRouteA, buildWorkout } from './fixtures';
-
-/** Route A on 1, 2 and 3 June 2025, as the workouts `a`, `b` and `c`. */
-export function buildThreeHikes() {
-  const workouts = ['a', 'b', 'c'].map((id, index) =>
-    buildWorkout({
-      id,
-      start: `2025-06-0${index + 1}T08:00:00Z`,
-      end: `2025-06-0${index + 1}T10:00:00Z`,
-    }),
-  );
-  const routes = Object.fromEntries(
-    workouts.map(({ id, start }) => [id, buildRouteA(Date.parse(start))]),
-  );
-  return { workouts, routes };
-}
 
 /** The data of each stored record of a format. */
 export function readStoredRecords({ storage }: TestServices, formatName: string) {
@@ -26,6 +11,11 @@ export function readStoredRecords({ storage }: TestServices, formatName: string)
 
 export async function pressEnabledButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Goes through the whole press sequence, as a finger does. */
+export async function tapControl(role: Role, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function waitUntilAbsent(text: string | RegExp) {
