@@ -1,4 +1,4 @@
-import { startStore } from '../../../../test/startStore';
+import { startTimedStore } from '../../../../test/startTimedStore';
 import { refreshEntitlement, selectIsPro } from '../entitlement';
 import { purchaseOffer } from '../purchases';
 
@@ -25,14 +25,17 @@ afterEach(() => {
 });
 
 test('the stored entitlement applies while the store is unreachable', async () => {
-  const { storage } = await startStore({ ownedProducts: ['monthly'] });
+  const { storage } = await startTimedStore({ ownedProducts: ['monthly'] });
   const storedValues = Object.fromEntries(storage.values);
-  const { store } = await startStore({ storedValues }, ({ billing }) => (billing.mode = 'offline'));
+  const { store } = await startTimedStore(
+    { storedValues },
+    ({ billing }) => (billing.mode = 'offline'),
+  );
   expect(selectIsPro(store.getState())).toBe(true);
 });
 
 test('an answer requested before a purchase does not remove Pro', async () => {
-  const { store, ...services } = await startStore({});
+  const { store, ...services } = await startTimedStore({});
   const finishRefresh = await startDelayedRefresh(services, store);
   const [offer] = await services.billing.getOffers();
   await store.dispatch(purchaseOffer(offer));
@@ -41,7 +44,7 @@ test('an answer requested before a purchase does not remove Pro', async () => {
 });
 
 test('an answer that arrives after a later one is dropped', async () => {
-  const { store, ...services } = await startStore({ ownedProducts: ['monthly'] });
+  const { store, ...services } = await startTimedStore({ ownedProducts: ['monthly'] });
   const finishRefresh = await startDelayedRefresh(services, store);
   services.billing.expireSubscription();
   await store.dispatch(refreshEntitlement());
@@ -50,7 +53,7 @@ test('an answer that arrives after a later one is dropped', async () => {
 });
 
 test('a purchase grants Pro even when it cannot be stored', async () => {
-  const { store, ...services } = await startStore({});
+  const { store, ...services } = await startTimedStore({});
   services.storage.errors.setItem = 'storageFull';
   const [offer] = await services.billing.getOffers();
   await store.dispatch(purchaseOffer(offer));

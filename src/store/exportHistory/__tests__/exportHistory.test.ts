@@ -1,6 +1,6 @@
 import { readStoredRecords } from '../../../../test/appFlows';
 import { buildWorkout } from '../../../../test/fixtures';
-import { startStore } from '../../../../test/startStore';
+import { startTimedStore } from '../../../../test/startTimedStore';
 import { EXPORT_CHUNK_SIZE, recordExport } from '../exportHistory';
 
 function recordPhotoExport(assetId: string) {
@@ -16,7 +16,7 @@ afterEach(() => {
 });
 
 test('a full chunk is followed by a new one', async () => {
-  const { store, ...services } = await startStore({});
+  const { store, ...services } = await startTimedStore({});
   for (let index = 0; index <= EXPORT_CHUNK_SIZE; index++) {
     await store.dispatch(recordPhotoExport(`output-${index}`));
   }
@@ -26,10 +26,10 @@ test('a full chunk is followed by a new one', async () => {
 });
 
 test('simultaneous exports after a restart are added to the earlier ones', async () => {
-  const firstLaunch = await startStore({});
+  const firstLaunch = await startTimedStore({});
   await firstLaunch.store.dispatch(recordPhotoExport('first'));
   const storedValues = Object.fromEntries(firstLaunch.storage.values);
-  const { store, ...services } = await startStore({ storedValues });
+  const { store, ...services } = await startTimedStore({ storedValues });
   await Promise.all([
     store.dispatch(recordPhotoExport('second')),
     store.dispatch(recordPhotoExport('third')),
@@ -39,6 +39,6 @@ test('simultaneous exports after a restart are added to the earlier ones', async
 });
 
 test('the history is not read at launch', async () => {
-  const services = await startStore({ storedValues: { 'exportHistory/0': '{}' } });
+  const services = await startTimedStore({ storedValues: { 'exportHistory/0': '{}' } });
   expect(services.storage.listCalls('getMany').flat(2)).not.toContain('exportHistory/0');
 });

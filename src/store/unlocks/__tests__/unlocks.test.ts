@@ -1,5 +1,5 @@
 import { readStoredRecords } from '../../../../test/appFlows';
-import { startStore } from '../../../../test/startStore';
+import { startTimedStore } from '../../../../test/startTimedStore';
 import { buildThreeHikes } from '../../../../test/workoutFixtures';
 import { refreshEntitlement } from '../../billing/entitlement';
 import { recordExport } from '../../exportHistory/exportHistory';
@@ -10,7 +10,7 @@ const [workoutA, workoutB, workoutC] = library.workouts;
 const GPX_OUTPUT = { kind: 'gpx', outputAssetId: null, bytes: 100 } as const;
 
 async function startUnlockStore(options = {}) {
-  const { store, ...services } = await startStore({ ...library, ...options });
+  const { store, ...services } = await startTimedStore({ ...library, ...options });
   const { dispatch, getState } = store;
   const getRemainingCount = () => selectUnlockQuota(getState(), new Date()).remainingCount;
   return { services, dispatch, getState, getRemainingCount };
