@@ -44,7 +44,7 @@ function CameraClockContent({ workout, track }: RoutedWorkout): ReactElement {
       title="No photos within a day of this workout"
       message={
         manageSelection
-          ? 'Pacepin only sees the photos you shared with it.'
+          ? 'Pacepin can see only the photos you selected.'
           : 'Import your camera’s photos into your library, then come back.'
       }
       action={manageSelection ?? { label: 'Go back', onPress: navigation.goBack }}

@@ -34,9 +34,9 @@ function FullScreenMap({ workout, track }: RoutedWorkout): ReactElement {
   const attributionInsets = { top, right, left, bottom: hasEntries ? 0 : bottom };
   const padding = {
     top: top + PHOTO_PIN_SIZE.height + spacing.sm,
-    right: right + spacing.section,
+    right: right + spacing.page,
     bottom: attributionInsets.bottom + spacing.section,
-    left: left + spacing.section,
+    left: left + spacing.page,
   };
   const timelinePadding = {
     paddingLeft: left + spacing.lg,

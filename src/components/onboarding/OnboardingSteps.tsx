@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
-    paddingTop: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   footer: { paddingTop: spacing.sm },
   promiseText: { flexShrink: 1 },

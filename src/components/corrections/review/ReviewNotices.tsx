@@ -66,7 +66,7 @@ export function ReviewNotices({
       {manageSelection && (
         <Banner
           icon={Images}
-          message="Only the photos you shared with Pacepin are listed."
+          message="Only the photos you selected are listed."
           action={manageSelection}
         />
       )}
