@@ -132,18 +132,32 @@ describe('placement', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  it('field case 12: a rotated 4K clip gets an upright 648 px map at the top right', async () => {
-    const services = await openEditor(buildVideo({ width: 2160, height: 3840, durationS: 5 }));
+  // The library reports upright sizes. Turning the pixels is the native exporter's job.
+  it.each([
+    [
+      'a 4K clip rotated by 90° or 270°',
+      buildVideo({ width: 2160, height: 3840, durationS: 5 }),
+      1426,
+    ],
+    [
+      'a 4K clip rotated by 0° or 180°',
+      buildVideo({ width: 3840, height: 2160, durationS: 5 }),
+      3106,
+    ],
+    ['a photo with EXIF orientation 5 to 8', buildPhoto({ width: 2160, height: 3840 }), 1426],
+    ['a photo with EXIF orientation 1 to 4', buildPhoto({ width: 3840, height: 2160 }), 3106],
+  ])('field case 12: %s gets a 648 px map at the top right', async (_name, item, expectedX) => {
+    const services = await openEditor(item);
     fireEvent(screen.getByLabelText('Overlay size'), 'valueChange', 30);
     await pressControl('tab', 'Shape');
     await pressControl('radio', 'Top right');
     await saveOverlay();
 
     const { outputSize, layers } = getLastPlan(services);
-    expect(outputSize).toEqual({ width: 2160, height: 3840 });
-    expect(layers[0].mask?.rect).toEqual({ x: 1426, y: 86, width: 648, height: 648 });
+    expect(outputSize).toEqual({ width: item.width, height: item.height });
+    expect(layers[0].mask?.rect).toEqual({ x: expectedX, y: 86, width: 648, height: 648 });
     const { x, y, size } = readPreviewMapFrame();
-    expect([x, y, size].map(length => Math.round(length * 2160))).toEqual([1426, 86, 648]);
+    expect([x, y, size].map(length => Math.round(length * 2160))).toEqual([expectedX, 86, 648]);
   });
 });
 
