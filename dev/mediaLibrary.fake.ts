@@ -12,6 +12,7 @@ import type {
   OriginalInfo,
   OriginalResult,
   OutputMetadata,
+  SaveResult,
   WriteResult,
 } from '../src/services/MediaLibrary';
 import { ServiceError } from '../src/services/ServiceError';
@@ -189,8 +190,15 @@ export class FakeMediaLibrary extends FakeService<MediaLibrary> implements Media
     this.albums.addExistingAssets(albumId, assetIds);
   }
 
-  async saveOutput(uri: string, metadata: OutputMetadata): Promise<string> {
-    await this.simulateCall('saveOutput', [uri, metadata]);
+  async saveOutput(
+    uri: string,
+    metadata: OutputMetadata,
+    signal: AbortSignal,
+  ): Promise<SaveResult> {
+    await this.simulateCall('saveOutput', [uri, metadata], signal);
+    if (signal.aborted) {
+      return { status: 'cancelled' };
+    }
     this.assets.assertAccess();
     const file = this.fileStorage.readFile(uri);
     const assetId = `output-${this.savedOutputs.length + 1}`;
@@ -200,7 +208,7 @@ export class FakeMediaLibrary extends FakeService<MediaLibrary> implements Media
       this.albums.insertAssets(metadata.albumId, [assetId]);
     }
     this.assets.changes.emit();
-    return assetId;
+    return { status: 'saved', assetId };
   }
 
   subscribe(listener: () => void): Unsubscribe {

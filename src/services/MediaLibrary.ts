@@ -92,6 +92,8 @@ export interface OutputMetadata {
   albumId: string | null;
 }
 
+export type SaveResult = { status: 'saved'; assetId: string } | Cancelled;
+
 export interface MediaLibrary {
   readonly capabilities: MediaCapabilities;
   getStatus(): Promise<MediaStatus>;
@@ -140,8 +142,11 @@ export interface MediaLibrary {
   listAlbums(): Promise<Album[]>;
   createAlbum(title: string): Promise<Album>;
   addToAlbum(albumId: string, assetIds: string[]): Promise<void>;
-  /** Copies the file into the library under its own file name; resolves with the new asset ID. */
-  saveOutput(uri: string, metadata: OutputMetadata): Promise<string>;
+  /**
+   * Copies the file into the library under its own file name. An abort that arrives after the
+   * library has committed the item has no effect.
+   */
+  saveOutput(uri: string, metadata: OutputMetadata, signal: AbortSignal): Promise<SaveResult>;
 
   /** Calls `listener`, debounced, after the library changed. */
   subscribe(listener: () => void): Unsubscribe;

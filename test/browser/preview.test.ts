@@ -54,7 +54,7 @@ function exportSample(page, assetId, { abortsOnProgress = false } = {}) {
       };
       const result = await overlayExporter.exportOverlay(request, options);
       if (result.status === 'completed') {
-        await mediaLibrary.saveOutput(result.uri, { ...item, albumId: null });
+        await mediaLibrary.saveOutput(result.uri, { ...item, albumId: null }, controller.signal);
       }
       return result.status;
     },

@@ -156,11 +156,14 @@ describe('cancelling', () => {
     expect(listExportArtifacts(services)).toEqual([]);
   });
 
-  it('is unavailable once the library is copying the finished file', async () => {
+  it('while the library copies the finished file leaves nothing', async () => {
     const services = await openEditor();
     services.mediaLibrary.suspendCalls('saveOutput');
     await startSave();
     await screen.findByText('Saving to your library');
-    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+    await pressEnabledButton('Cancel');
+
+    expect(await screen.findByText('Cancelled. Nothing was saved.')).toBeOnTheScreen();
+    expect(listExportArtifacts(services)).toEqual([]);
   });
 });

@@ -76,7 +76,7 @@ export function createMediaLibrary(
       const uri = await runNativeTask<string>(
         {
           start: requestId => module.requestOriginal(requestId, assetId, options.allowNetwork),
-          cancel: requestId => module.cancelOriginalRequest(requestId),
+          cancel: requestId => module.cancelRequest(requestId),
           subscribe: listener =>
             subscribeToEvent(module.onDownloadProgress, event =>
               listener(event.requestId, event.fraction),
@@ -93,8 +93,17 @@ export function createMediaLibrary(
     listAlbums: () => module.listAlbums(),
     createAlbum: title => module.createAlbum(title),
     addToAlbum: (albumId, assetIds) => module.addToAlbum(albumId, assetIds),
-    saveOutput: (uri, { type, captureTime, albumId }) =>
-      module.saveOutput(uri, type === 'video', Date.parse(captureTime), albumId),
+    saveOutput: async (uri, { type, captureTime, albumId }, signal) => {
+      const assetId = await runNativeTask<string>(
+        {
+          start: requestId =>
+            module.saveOutput(requestId, uri, type === 'video', Date.parse(captureTime), albumId),
+          cancel: requestId => module.cancelRequest(requestId),
+        },
+        { signal },
+      );
+      return assetId === null ? { status: 'cancelled' } : { status: 'saved', assetId };
+    },
 
     subscribe: listener => subscribeToEvent(module.onChange, () => listener()),
   };

@@ -87,13 +87,13 @@ export interface Spec extends TurboModule {
   getThumbnail(assetId: string, sizePx: number): Promise<string>;
   getPreview(assetId: string, allowNetwork: boolean): Promise<PreviewPayload>;
   getOriginalInfo(assetId: string): Promise<OriginalInfoPayload>;
-  /** Resolves with a `file://` or `content://` URI, or with null after `cancelOriginalRequest`. */
+  /** Resolves with a `file://` or `content://` URI, or with null after `cancelRequest`. */
   requestOriginal(
     requestId: string,
     assetId: string,
     allowNetwork: boolean,
   ): Promise<string | null>;
-  cancelOriginalRequest(requestId: string): void;
+  cancelRequest(requestId: string): void;
   readLocations(assetIds: string[]): Promise<LocationPayload[]>;
   /** Resolves with false when the user declines. */
   requestWriteAccess(assetIds: string[]): Promise<boolean>;
@@ -108,12 +108,14 @@ export interface Spec extends TurboModule {
   listAlbums(): Promise<AlbumPayload[]>;
   createAlbum(title: string): Promise<AlbumPayload>;
   addToAlbum(albumId: string, assetIds: string[]): Promise<void>;
+  /** Resolves with the new asset ID, or with null when `cancelRequest` prevented the save. */
   saveOutput(
+    requestId: string,
     uri: string,
     isVideo: boolean,
     captureTimeMs: number,
     albumId: string | null,
-  ): Promise<string>;
+  ): Promise<string | null>;
   readonly onChange: CodegenTypes.EventEmitter<void>;
   readonly onDownloadProgress: CodegenTypes.EventEmitter<DownloadProgressPayload>;
 }

@@ -62,10 +62,7 @@ export type ExportOutcome =
   /** The user has neither Pro nor a free unlock of the workout. */
   | { status: 'locked' };
 
-/**
- * Never rejects, and leaves no temporary file. Only `saved` leaves an asset or a history record.
- * The library cannot undo a save, so `signal` has no effect once that stage has begun.
- */
+/** Never rejects, and leaves no temporary file. Only `saved` leaves an asset or a history record. */
 export function exportOverlay(
   job: ExportJob,
   signal: AbortSignal,
@@ -105,7 +102,7 @@ export function exportOverlay(
         return { status: 'cancelled' };
       }
       reportProgress('save', 1);
-      return await dispatch(saveExport(job, output));
+      return await dispatch(saveExport(job, output, signal));
     } catch (error) {
       return signal.aborted
         ? { status: 'cancelled' }
@@ -168,22 +165,30 @@ function renderOutput(
 function saveExport(
   { item, clip }: ExportJob,
   output: ExportedFile,
-): AppThunk<Promise<SavedExport>> {
+  signal: AbortSignal,
+): AppThunk<Promise<SavedExport | Cancelled>> {
   return async (dispatch, getState, { services: { mediaLibrary } }) => {
     const metadata = { type: item.type, captureTime: new Date(clip.startMs).toISOString() };
     const albumId = selectAlbumLink(getState(), clip.workout.id)?.albumId ?? null;
     let isMissingFromAlbum = false;
-    const outputAssetId = await mediaLibrary
-      .saveOutput(output.uri, { ...metadata, albumId })
+    const result = await mediaLibrary
+      .saveOutput(output.uri, { ...metadata, albumId }, signal)
       .catch(error => {
         if (albumId === null) {
           throw error;
         }
         isMissingFromAlbum = true;
-        return mediaLibrary.saveOutput(output.uri, { ...metadata, albumId: null });
+        return mediaLibrary.saveOutput(output.uri, { ...metadata, albumId: null }, signal);
       });
+    if (result.status === 'cancelled') {
+      return result;
+    }
     const isMissingFromHistory = await dispatch(
-      recordExport(clip.workout, { kind: item.type, outputAssetId, bytes: output.bytes }),
+      recordExport(clip.workout, {
+        kind: item.type,
+        outputAssetId: result.assetId,
+        bytes: output.bytes,
+      }),
     ).then(
       () => false,
       () => true,

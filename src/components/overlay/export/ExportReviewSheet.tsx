@@ -59,7 +59,7 @@ export function ExportReviewSheet(props: ExportReviewSheetProps): ReactElement {
             label="Cancel"
             variant="secondary"
             isBusy={isCancelling}
-            isDisabled={shownProgress.stage === 'save'}
+            isDisabled={hasEnded}
             onPress={cancelExport}
           />
         }

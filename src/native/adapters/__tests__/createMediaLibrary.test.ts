@@ -113,7 +113,7 @@ describe('originals', () => {
     };
     const module = {
       onDownloadProgress: createEmitter(),
-      cancelOriginalRequest: jest.fn(),
+      cancelRequest: jest.fn(),
       requestOriginal: requestId =>
         new Promise((resolve, reject) => Object.assign(download, { requestId, resolve, reject })),
     };
@@ -142,7 +142,7 @@ describe('originals', () => {
     controller.abort();
     resolve(undefined);
 
-    expect(module.cancelOriginalRequest).toHaveBeenCalledWith(requestId);
+    expect(module.cancelRequest).toHaveBeenCalledWith(requestId);
     expect(await result).toEqual({ status: 'cancelled' });
   });
 
@@ -162,5 +162,35 @@ describe('originals', () => {
     reject({ code: 'offline' });
 
     await expect(result).rejects.toEqual({ code: 'offline' });
+  });
+});
+
+describe('an aborted save', () => {
+  function abortSave(nativeResult) {
+    const controller = new AbortController();
+    const module = {
+      saveOutput: async () => {
+        controller.abort();
+        return nativeResult;
+      },
+      cancelRequest: jest.fn(),
+    };
+    const metadata = { type: 'video', captureTime: '2025-06-01T08:30:00Z', albumId: null };
+    const library = createMediaLibrary(module, 'android', {});
+    return {
+      module,
+      result: library.saveOutput('file:///output.mp4', metadata, controller.signal),
+    };
+  }
+
+  it('cancels the native request', async () => {
+    const { module, result } = abortSave(null);
+
+    expect(await result).toEqual({ status: 'cancelled' });
+    expect(module.cancelRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('is reported as saved when the library had committed the item', async () => {
+    expect(await abortSave('video-7').result).toEqual({ status: 'saved', assetId: 'video-7' });
   });
 });
