@@ -16,8 +16,8 @@ const VARIANTS = {
   proLink: { fill: colors.transparent, content: colors.pro },
 } as const;
 
-/** A `block` label starts larger, and its button often takes its height from a scrolling list. */
-const MAX_FONT_SCALES = { block: 1.6, pill: 2, inline: 2 };
+/** Buttons sit in fixed headers and footers, where a larger label crowds out the content. */
+const MAX_FONT_SCALE = 1.6;
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
@@ -65,7 +65,7 @@ export function Button({
       <AppText
         variant={size === 'block' ? 'heading' : 'label'}
         color={content}
-        maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         isCentered
         style={styles.label}
       >

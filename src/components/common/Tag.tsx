@@ -24,7 +24,7 @@ export function Tag({
   return (
     <View style={[styles.tag, { backgroundColor: fills[appearance] }]}>
       {Icon && <Icon size={14} color={color} />}
-      <AppText variant="micro" color={color} style={styles.label}>
+      <AppText variant="micro" maxFontSizeMultiplier={1.5} color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

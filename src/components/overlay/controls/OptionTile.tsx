@@ -37,7 +37,12 @@ export function OptionTile({
         <View style={styles.picture}>{children}</View>
       </View>
       {isLabelShown && (
-        <AppText variant="micro" color={isSelected ? colors.title : colors.muted} isCentered>
+        <AppText
+          variant="micro"
+          color={isSelected ? colors.title : colors.muted}
+          maxFontSizeMultiplier={1.3}
+          isCentered
+        >
           {label}
         </AppText>
       )}
