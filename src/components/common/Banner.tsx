@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   notice: {
     // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
     flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+/** With larger text, the value moves below the label. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 export interface ListRowProps {
   label: string;
@@ -28,26 +31,29 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText
+      variant={onPress ? 'body' : 'label'}
+      color={onPress ? colors.muted : colors.title}
+      style={!isStacked && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} color={iconColor} size={34} />}
       <View style={styles.text}>
         <AppText color={value && !onPress ? colors.body : colors.title}>{label}</AppText>
+        {isStacked && valueText}
         {description !== undefined && (
           <AppText variant="caption" color={colors.muted}>
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant={onPress ? 'body' : 'label'}
-          color={onPress ? colors.muted : colors.title}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isStacked && valueText}
       {trailing ?? (onPress && <ChevronRight size={18} color={colors.muted} />)}
     </>
   );

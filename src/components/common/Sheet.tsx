@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', paddingBottom: 0 },
+  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', paddingBottom: spacing.sm },
 });

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   },
   compact: { padding: spacing.md },
   // Yoga ignores the `flexBasis` of a row's only flexible child if it also has `flexShrink`.
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
   title: { marginTop: spacing.xs, fontVariant: ['tabular-nums'] },
 });
