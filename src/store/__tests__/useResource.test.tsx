@@ -9,7 +9,7 @@ test('a cached value renders the children once', async () => {
   const cache = createCache(async key => key);
   await cache.load('a');
   const Child = jest.fn(() => null);
-  const Parent = () => <Child {...useResource(cache, 'a', 'immediate')} />;
+  const Parent = () => <Child value={useResource(cache, 'a', 'immediate').value} />;
 
   render(<Parent />);
   await act(async () => {});
