@@ -19,7 +19,8 @@ export async function tapControl(role: Role, name: string | RegExp) {
 }
 
 export async function waitUntilAbsent(text: string | RegExp) {
-  await waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  // Compares a count, because each failed poll would take seconds to print an element.
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 export async function openWorkout(workoutId: string) {
