@@ -41,12 +41,14 @@ export function OfferOption({
     >
       <CheckCircle isChecked={isSelected} color={colors.pro} />
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </AppText>
         <AppText variant="caption" color={isSelected ? colors.body : colors.muted}>
           {description}
         </AppText>
       </View>
-      <AppText variant="heading" style={styles.price}>
+      <AppText variant="heading" maxFontSizeMultiplier={1.5} style={styles.price}>
         {offer.displayPrice}
       </AppText>
     </Touchable>

@@ -33,7 +33,11 @@ export function OffsetSteppers({ offsetS, onStep }: OffsetSteppersProps): ReactE
           <Card key={name} style={styles.stepper}>
             <AppText variant="figure" isCentered style={styles.value}>
               {count === 0 ? 0 : `${sign}${count}`}
-              <AppText variant="captionStrong" color={colors.muted}>{` ${symbol}`}</AppText>
+              <AppText
+                variant="captionStrong"
+                color={colors.muted}
+                maxFontSizeMultiplier={1.3}
+              >{` ${symbol}`}</AppText>
             </AppText>
             <View style={styles.buttons}>
               <StepButton
