@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { LaunchGate } from './src/components/common/LaunchGate';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { AppServices } from './src/services/AppServices';
-import { createDependencies, createStore } from './src/store/createStore';
+import { getAppRuntime } from './src/store/appRuntime';
 import { DependenciesContext } from './src/store/hooks';
 import { colors } from './src/theme/colors';
 
@@ -18,8 +18,7 @@ export interface AppProps {
 }
 
 export default function App({ services }: AppProps): ReactElement {
-  const [dependencies] = useState(() => createDependencies(services));
-  const [store] = useState(() => createStore(dependencies));
+  const { dependencies, store } = getAppRuntime(services);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />

@@ -54,7 +54,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   setWindowSize(windowSize);
 
   async function launchApp() {
-    render(<App services={services} />);
+    // A new object stands for a new process, which has a new store.
+    render(<App services={{ ...services }} />);
     await flushUpdates();
   }
 

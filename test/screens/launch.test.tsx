@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
 import { buildRouteA, buildWorkout } from '../fixtures';
 import { renderApp } from '../renderApp';
 
@@ -15,6 +16,15 @@ test('a failed launch can be retried', async () => {
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   delete services.storage.errors.getMany;
   fireEvent.press(retryButton);
+  expect(await screen.findByTestId('workout-workout-a')).toBeOnTheScreen();
+});
+
+test('mounting again in one process keeps the loaded records', async () => {
+  const { services } = await renderApp({ workouts: [buildWorkout()] });
+  const processServices = screen.UNSAFE_getByType(App).props.services;
+  screen.unmount();
+  services.storage.errors.getAllKeys = 'unknown';
+  render(<App services={processServices} />);
   expect(await screen.findByTestId('workout-workout-a')).toBeOnTheScreen();
 });
 
