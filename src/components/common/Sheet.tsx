@@ -21,10 +21,10 @@ export interface SheetProps {
   /** False blocks the swipe, the backdrop and the back button. */
   isDismissible?: boolean;
   /**
-   * Called once the sheet has left the screen, whether the user dismissed it or `isOpen` became
+   * Called once the sheet has left the screen, because the user dismissed it or `isOpen` became
    * false. iOS presents one modal at a time: open the next sheet or screen from here.
    */
-  onClosed: () => void;
+  onClosed: (wasDismissed: boolean) => void;
 }
 
 export function Sheet({
@@ -38,6 +38,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   const isShownRef = useRef(false);
+  const wasDismissedRef = useRef(false);
   const isShortWindow = useIsShortWindow();
   const isMotionReduced = useReducedMotion();
   const [closeCount, setCloseCount] = useState(0);
@@ -48,7 +49,7 @@ export function Sheet({
     if (closeCount !== reportedCloseCountRef.current) {
       // Runs after the commit that unmounts the modal, and with the current `onClosed`.
       reportedCloseCountRef.current = closeCount;
-      onClosed();
+      onClosed(wasDismissedRef.current);
     }
   }, [closeCount, onClosed]);
 
@@ -57,11 +58,13 @@ export function Sheet({
       isShownRef.current = true;
       sheetRef.current?.show();
     } else if (isShownRef.current) {
+      isShownRef.current = false;
       sheetRef.current?.hide();
     }
   }, [isOpen]);
 
   const handleClose = (): void => {
+    wasDismissedRef.current = isShownRef.current;
     isShownRef.current = false;
     setTimeout(() => setCloseCount(count => count + 1), MODAL_DISMISSAL_MS);
   };

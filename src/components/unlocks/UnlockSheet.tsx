@@ -17,7 +17,7 @@ export interface UnlockSheetProps {
   workout: Workout;
   isOpen: boolean;
   onRequestPaywall: () => void;
-  onClosed: () => void;
+  onClosed: (wasDismissed: boolean) => void;
 }
 
 export function UnlockSheet({

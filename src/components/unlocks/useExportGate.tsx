@@ -45,13 +45,16 @@ export function useExportGate(workout: Workout): ExportGate {
     }
   };
 
-  const handleSheetClosed = ({ onAllowed, isPaywallRequested }: GateRequest): void => {
+  const handleSheetClosed = (
+    { onAllowed, isPaywallRequested }: GateRequest,
+    wasDismissed: boolean,
+  ): void => {
     const continueIfAllowed = (): void => (isAllowedNow() ? onAllowed() : undefined);
     setRequest(null);
     if (isPaywallRequested) {
       paywallCloseHandlerRef.current = continueIfAllowed;
       navigation.navigate('Paywall');
-    } else {
+    } else if (!wasDismissed) {
       continueIfAllowed();
     }
   };
@@ -61,7 +64,7 @@ export function useExportGate(workout: Workout): ExportGate {
       workout={workout}
       isOpen={!isAllowed && !request.isPaywallRequested}
       onRequestPaywall={() => setRequest({ ...request, isPaywallRequested: true })}
-      onClosed={() => handleSheetClosed(request)}
+      onClosed={wasDismissed => handleSheetClosed(request, wasDismissed)}
     />
   );
   return { requestExport, unlockSheet };
