@@ -36,12 +36,18 @@ export function ActionTile({
       <View style={styles.iconRow}>
         <Icon size={20} color={colors.action} />
         {badgeCount > 0 && (
-          <AppText variant="micro" color={colors.actionLabel} isCentered style={styles.badge}>
+          <AppText
+            variant="micro"
+            color={colors.actionLabel}
+            maxFontSizeMultiplier={1.3}
+            isCentered
+            style={styles.badge}
+          >
             {formatInteger(badgeCount)}
           </AppText>
         )}
       </View>
-      <AppText variant="micro" isCentered>
+      <AppText variant="micro" maxFontSizeMultiplier={1.6} isCentered>
         {label}
       </AppText>
     </Touchable>

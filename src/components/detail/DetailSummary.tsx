@@ -28,6 +28,9 @@ import { spacing } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { QuantityText } from '../common/QuantityText';
 
+/** In a narrower window, three full-size figures touch. */
+const FULL_FIGURE_MIN_WIDTH = 360;
+
 export interface DetailSummaryProps {
   workout: Workout;
   track: RouteTrack | null;
@@ -47,7 +50,8 @@ export const DetailSummary = memo(function DetailSummaryView({
 }: DetailSummaryProps): ReactElement {
   const unitSystem = useAppSelector(selectUnitSystem);
   const uses24HourClock = useAppSelector(state => selectLocale(state).uses24HourClock);
-  const hasLargeText = useWindowDimensions().fontScale > 1.25;
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = fontScale > 1.25;
   const climbM = useMemo(() => track && computeClimbM(track), [track]);
   const startTime = toWorkoutTime(workout);
   const columnCount = (hasLargeText ? 2 : 3) * (isWide && !hasLargeText ? 2 : 1);
@@ -59,7 +63,7 @@ export const DetailSummary = memo(function DetailSummaryView({
             {`${formatDate(startTime)} · ${formatClockTime(startTime, uses24HourClock)}`}
           </AppText>
           {workout.sourceName !== null && (
-            <AppText variant="caption" color={colors.muted} numberOfLines={1} style={styles.source}>
+            <AppText variant="caption" color={colors.muted} numberOfLines={1}>
               {workout.sourceName}
             </AppText>
           )}
@@ -76,7 +80,10 @@ export const DetailSummary = memo(function DetailSummaryView({
             aria-label={`${label}: ${formatQuantity(quantity)}`}
             style={{ width: `${Math.floor(10000 / columnCount) / 100}%` }}
           >
-            <QuantityText quantity={quantity} />
+            <QuantityText
+              quantity={quantity}
+              isCompact={!hasLargeText && width / fontScale < FULL_FIGURE_MIN_WIDTH}
+            />
             <AppText variant="caption" color={colors.muted}>
               {label}
             </AppText>
@@ -109,7 +116,12 @@ function listMetrics(workout: Workout, climbM: number | null, unitSystem: UnitSy
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   heading: { gap: spacing.xxs },
-  dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  source: { flex: 1, textAlign: 'right' },
+  dateRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
 });

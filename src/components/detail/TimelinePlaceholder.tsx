@@ -50,7 +50,7 @@ export function TimelinePlaceholder({ timeline }: TimelinePlaceholderProps): Rea
       return manageSelection ? (
         <Banner
           icon={Images}
-          message="None of the photos you shared with Pacepin were taken during this workout."
+          message="None of the photos you selected were taken during this workout."
           action={manageSelection}
         />
       ) : (

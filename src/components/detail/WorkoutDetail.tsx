@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clampNumber } from '../../domain/math';
 import type { Workout } from '../../domain/types';
 import { useTimeline } from '../../store/mediaQueries';
 import { useWorkoutRoute } from '../../store/useWorkoutRoute';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { HeroScrollView } from '../common/HeroScrollView';
 import { TotalsNotice } from '../common/TotalsNotice';
 import { useLayoutSize } from '../common/useLayoutSize';
 import { DetailActions } from './DetailActions';
@@ -47,14 +42,6 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
     [navigation, workout.id],
   );
 
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => {
-    scrollOffset.value = event.contentOffset.y;
-  });
-  const backdropOpacity = useAnimatedStyle(() => ({
-    opacity: clampNumber(scrollOffset.value / spacing.page, 0, 1),
-  }));
-
   const isWide = (size?.width ?? 0) >= WIDE_LAYOUT_MIN_WIDTH;
   const areActionsFixed = height / fontScale >= FIXED_ACTIONS_MIN_HEIGHT;
   const timelineProps = { timeline, labels, onOpenViewer: openViewer };
@@ -74,7 +61,7 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
       onLayout={handleLayout}
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <Animated.ScrollView onScroll={handleScroll} contentContainerStyle={styles.scrollContent}>
+      <HeroScrollView>
         <DetailHero
           {...timelineProps}
           workout={workout}
@@ -89,8 +76,7 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
           <DetailCharts workout={workout} track={track} timeline={timeline} />
         </View>
         {!areActionsFixed && actions}
-      </Animated.ScrollView>
-      <Animated.View style={[styles.statusBarBackdrop, { height: insets.top }, backdropOpacity]} />
+      </HeroScrollView>
       {areActionsFixed && actions}
     </View>
   );
@@ -98,16 +84,7 @@ export function WorkoutDetail({ workout, isPane }: WorkoutDetailProps): ReactEle
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  scrollContent: { flexGrow: 1 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  statusBarBackdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.page,
-    pointerEvents: 'none',
-  },
   actions: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
