@@ -24,3 +24,15 @@ test('a filter chosen far down the list shows the newest match', async () => {
   await page.getByTestId('workout-long-ride').waitFor();
   expect((await page.getByTestId('workout-long-ride').boundingBox()).y).toBeLessThan(300);
 });
+
+test('changing the filter repeatedly while rows lay out raises no page error', async () => {
+  const page = await openPreview();
+  await page.getByRole('button', { name: 'Filter workouts' }).click();
+  for (const activity of ['Strength', 'Strength', 'Ride', 'Ride', 'Hike']) {
+    await page.getByRole('checkbox', { name: activity }).click();
+  }
+  await page.getByRole('button', { name: /^Show / }).click();
+
+  await page.getByTestId('workout-city-run').waitFor({ state: 'hidden' });
+  expect(await page.getByTestId('workout-showcase-hike').isVisible()).toBe(true);
+});

@@ -40,7 +40,10 @@ export function WorkoutList(props: WorkoutListProps): ReactElement {
   const filter = useAppSelector(selectFilter);
   const [appliedFilter, setAppliedFilter] = useState(filter);
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setAppliedFilter(filter));
+    // The first callback runs before the control's own frame is painted.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => setAppliedFilter(filter));
+    });
     return () => cancelAnimationFrame(frameId);
   }, [filter]);
   return <FilteredList {...props} filter={appliedFilter} />;
