@@ -40,6 +40,14 @@ export const states: ScreenshotState[] = [
   { name: 'detail-loading', params: { latency: 'slow' }, prepare: openDetail },
   { name: 'detail-errors', params: { routes: 'failing', photos: 'failing' }, prepare: openDetail },
   {
+    name: 'detail-totals-error',
+    params: { platform: 'android' },
+    prepare: async page => {
+      await page.evaluate(() => (window.fakes.healthSource.errors.getTotals = 'rateLimited'));
+      await openDetail(page);
+    },
+  },
+  {
     name: 'detail-consent',
     params: { platform: 'android', routes: 'needConsent', photos: 'denied' },
     prepare: openDetail,
