@@ -41,10 +41,11 @@ export const states: ScreenshotState[] = [
   { name: 'detail-errors', params: { routes: 'failing', photos: 'failing' }, prepare: openDetail },
   {
     name: 'detail-totals-error',
-    params: { platform: 'android' },
+    params: { platform: 'android', latency: 'slow' },
     prepare: async page => {
       await page.evaluate(() => (window.fakes.healthSource.errors.getTotals = 'rateLimited'));
       await openDetail(page);
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
     },
   },
   {
