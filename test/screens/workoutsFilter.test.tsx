@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { tapControl } from '../appFlows';
 import { renderApp } from '../renderApp';
 import { buildDailyPhotos, buildDailyWorkouts } from '../workoutFixtures';
@@ -33,21 +33,21 @@ test('several activities can be selected', async () => {
   await tapControl('checkbox', 'Run');
   await tapControl('checkbox', 'Ride');
   await screen.findByRole('button', { name: 'Show 2 workouts' });
-  expect(listRowIds()).toEqual(['ride', 'run']);
+  await waitFor(() => expect(listRowIds()).toEqual(['ride', 'run']));
 });
 
 test('"Has route" hides indoor workouts', async () => {
   await openFilterSheet();
   await tapControl('switch', 'Has route');
   await screen.findByRole('button', { name: 'Show 3 workouts' });
-  expect(listRowIds()).toEqual(['hike', 'ride', 'run']);
+  await waitFor(() => expect(listRowIds()).toEqual(['hike', 'ride', 'run']));
 });
 
 test('"Has media" keeps workouts with a matched item', async () => {
   await openFilterSheet();
   await tapControl('switch', 'Has media');
   await screen.findByRole('button', { name: 'Show 1 workout' });
-  expect(listRowIds()).toEqual(['hike']);
+  await waitFor(() => expect(listRowIds()).toEqual(['hike']));
 });
 
 test('pressing an active filter removes only that filter', async () => {
